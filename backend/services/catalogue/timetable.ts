@@ -1,0 +1,103 @@
+import type { Currency, Names, TripMode } from "@ttb/core/schemas/common";
+import type { CancelTerms, Operator } from "@ttb/core/schemas/operator";
+import type { Place } from "@ttb/core/schemas/place";
+import type { Seat, SeatSection } from "@ttb/core/schemas/seat";
+import type { Boarding, BorderCrossing } from "@ttb/core/schemas/trip";
+
+/** The one shape that feeds, sheets and the demo take on their way into the catalogue. */
+export interface Timetable {
+  /** Who supplies these services, like "profile:ktmb" or "sheet". */
+  source: string;
+  /** Besides services with the same id, what goes: nothing, the source's others, or these operators' others. */
+  replaces: "named" | "source" | "operators";
+  /** Places to add or update. Patterns may also use places that the catalogue already has. */
+  places: CataloguePlace[];
+  operators: Operator[];
+  services: Service[];
+}
+
+export interface CataloguePlace extends Place {
+  /** Ranks autocomplete: about a city's population, or the like for a big stop. */
+  weight: number;
+  /** The least time to change vehicles here, where it is not the default. */
+  changeMinutes?: number;
+}
+
+/** One vehicle's working. With a date it makes a run, whose seats all its stop pairs share. */
+export interface Service {
+  /** The same in every import, and safe in a URL path. See serviceIdOf. */
+  id: string;
+  operatorId: string;
+  number: string;
+  /** On a given day the first whose calendar runs applies. */
+  schedules: Schedule[];
+}
+
+export interface Schedule {
+  /** Many services share one pattern object, which is stored once. */
+  pattern: Pattern;
+  /** Seconds from the service day's start (noon less twelve hours, in the pattern's zone) to the pattern's time 0. */
+  start: number;
+  calendar: Calendar;
+}
+
+export interface Calendar {
+  /** Bit 0 is Monday. */
+  weekdays: number;
+  from: string;
+  to: string;
+  added: string[];
+  removed: string[];
+}
+
+export interface Pattern extends CancelTerms {
+  mode: TripMode;
+  /** Like "ETS Gold". */
+  kind: string | null;
+  timeZone: string;
+  stops: PatternStop[];
+  classes: TravelClass[];
+  /** Only stop pairs with a fare are sold. */
+  fares: Fare[];
+  boarding: Boarding;
+  notes: Names[];
+  salesOpenDays: number;
+  salesCloseMinutes: number;
+}
+
+export interface PatternStop {
+  placeId: string;
+  /** Elapsed seconds from the pattern's time 0. */
+  arrive: number;
+  depart: number;
+  /** Where absent, a change of country between two stops is shown as checks on the way. */
+  border?: BorderCrossing;
+}
+
+export type LayoutSeat = Omit<Seat, "tripId" | "state">;
+
+/** Seat codes are unique across all the classes of a vehicle. */
+export interface TravelClass {
+  name: string;
+  /** Like "2+1", "2+2 double", "sleeper" or "unseated". */
+  layout: string;
+  amenities: string[];
+  seating: Seating;
+}
+
+/** Many classes share one seating object, which is stored once. */
+export type Seating =
+  { seated: true; sections: SeatSection[]; seats: LayoutSeat[] } | { seated: false; capacity: number };
+
+export interface Fare {
+  /** Indexes into the pattern's stops and classes. */
+  from: number;
+  to: number;
+  travelClass: number;
+  currency: Currency;
+  adultMinor: number;
+  childMinor?: number;
+  seniorMinor?: number;
+}
+
+export const DEFAULT_SALES = { salesOpenDays: 180, salesCloseMinutes: 15 } as const;

@@ -1,0 +1,108 @@
+import { z } from "zod";
+import { contactSchema, feedbackInputSchema, profileSchema, signInSchema, userSchema } from "../schemas/account";
+import { idParams, idSchema } from "../schemas/common";
+import { passengerInputSchema, savedPassengerSchema } from "../schemas/passenger";
+import { endpoint } from "./endpoint";
+
+export const requestCode = endpoint({
+  method: "post",
+  path: "/auth/otp/request",
+  summary: "Send a sign-in code",
+  access: "public",
+  status: 202,
+  body: contactSchema,
+});
+
+export const verifyCode = endpoint({
+  method: "post",
+  path: "/auth/otp/verify",
+  summary: "Sign in, or sign up, with a code",
+  access: "public",
+  status: 200,
+  body: signInSchema,
+  response: z.object({ token: z.string(), user: userSchema }),
+});
+
+export const signOut = endpoint({
+  method: "post",
+  path: "/auth/sign-out",
+  summary: "End this session",
+  access: "user",
+  status: 204,
+});
+
+export const getProfile = endpoint({
+  method: "get",
+  path: "/me",
+  summary: "The signed-in user",
+  access: "user",
+  status: 200,
+  response: userSchema,
+});
+
+export const updateProfile = endpoint({
+  method: "patch",
+  path: "/me",
+  summary: "Change name, language or currency",
+  access: "user",
+  status: 200,
+  body: profileSchema,
+  response: userSchema,
+});
+
+export const deleteAccount = endpoint({
+  method: "delete",
+  path: "/me",
+  summary: "Delete the account",
+  access: "user",
+  status: 204,
+});
+
+export const listPassengers = endpoint({
+  method: "get",
+  path: "/passengers",
+  summary: "Saved passengers, the last saved first",
+  access: "user",
+  status: 200,
+  response: z.object({ passengers: z.array(savedPassengerSchema) }),
+});
+
+export const savePassenger = endpoint({
+  method: "post",
+  path: "/passengers",
+  summary: "Save a passenger, in place of one with the same ID number",
+  access: "user",
+  status: 201,
+  body: passengerInputSchema,
+  response: savedPassengerSchema,
+});
+
+export const updatePassenger = endpoint({
+  method: "put",
+  path: "/passengers/:id",
+  summary: "Change a saved passenger",
+  access: "user",
+  status: 200,
+  params: idParams,
+  body: passengerInputSchema,
+  response: savedPassengerSchema,
+});
+
+export const removePassenger = endpoint({
+  method: "delete",
+  path: "/passengers/:id",
+  summary: "Remove a saved passenger",
+  access: "user",
+  status: 204,
+  params: idParams,
+});
+
+export const sendFeedback = endpoint({
+  method: "post",
+  path: "/feedback",
+  summary: "Send feedback",
+  access: "public",
+  status: 201,
+  body: feedbackInputSchema,
+  response: z.object({ id: idSchema }),
+});

@@ -1,0 +1,108 @@
+import { z } from "zod";
+import { bookingSchema, holdRequestSchema, holdSchema, newHoldSchema } from "../schemas/booking";
+import { idParams, minorSchema } from "../schemas/common";
+import { pointsSchema, promotionSchema } from "../schemas/loyalty";
+import { payRequestSchema, quoteRequestSchema, quoteSchema } from "../schemas/payment";
+import { endpoint } from "./endpoint";
+
+export const createHold = endpoint({
+  method: "post",
+  path: "/holds",
+  summary: "Hold every item for ten minutes, or none",
+  access: "public",
+  status: 201,
+  idempotent: true,
+  body: holdRequestSchema,
+  response: newHoldSchema,
+});
+
+export const getHold = endpoint({
+  method: "get",
+  path: "/holds/:id",
+  summary: "A hold and its bookings",
+  access: "hold",
+  status: 200,
+  params: idParams,
+  response: holdSchema,
+});
+
+export const releaseHold = endpoint({
+  method: "delete",
+  path: "/holds/:id",
+  summary: "Release a hold's unpaid bookings",
+  access: "hold",
+  status: 204,
+  params: idParams,
+});
+
+export const quoteBooking = endpoint({
+  method: "post",
+  path: "/bookings/:id/quote",
+  summary: "What Pay would charge",
+  access: "hold",
+  status: 200,
+  params: idParams,
+  body: quoteRequestSchema,
+  response: quoteSchema,
+});
+
+export const payBooking = endpoint({
+  method: "post",
+  path: "/bookings/:id/pay",
+  summary: "Pay the hold's unpaid bookings in this booking's currency",
+  access: "user",
+  status: 200,
+  idempotent: true,
+  params: idParams,
+  body: payRequestSchema,
+  response: z.object({ bookings: z.array(bookingSchema), redirectUrl: z.string().optional() }),
+});
+
+export const listBookings = endpoint({
+  method: "get",
+  path: "/bookings",
+  summary: "The user's bookings, the newest first",
+  access: "user",
+  status: 200,
+  response: z.object({ bookings: z.array(bookingSchema) }),
+});
+
+export const getBooking = endpoint({
+  method: "get",
+  path: "/bookings/:id",
+  summary: "One booking",
+  access: "hold",
+  status: 200,
+  params: idParams,
+  response: bookingSchema,
+});
+
+export const cancelBooking = endpoint({
+  method: "post",
+  path: "/bookings/:id/cancel",
+  summary: "Cancel a confirmed booking and refund it",
+  access: "user",
+  status: 200,
+  idempotent: true,
+  params: idParams,
+  body: z.object({ expectedRefundMinor: minorSchema.optional() }).optional(),
+  response: bookingSchema,
+});
+
+export const getPoints = endpoint({
+  method: "get",
+  path: "/points",
+  summary: "Points per currency, and their history",
+  access: "user",
+  status: 200,
+  response: pointsSchema,
+});
+
+export const listPromotions = endpoint({
+  method: "get",
+  path: "/promotions",
+  summary: "Active promotions",
+  access: "public",
+  status: 200,
+  response: z.object({ promotions: z.array(promotionSchema) }),
+});

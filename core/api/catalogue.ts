@@ -1,0 +1,145 @@
+import { z } from "zod";
+import {
+  dateSchema,
+  idParams,
+  idSchema,
+  languageSchema,
+  modeSchema,
+  partySizeQuery,
+  tripModeSchema,
+} from "../schemas/common";
+import { listedOperatorSchema, routeSchema } from "../schemas/operator";
+import { placeMatchSchema } from "../schemas/place";
+import { seatMapSchema } from "../schemas/seat";
+import { dayFareSchema, journeySchema, noTripsSchema, tripDetailSchema, tripSchema } from "../schemas/trip";
+import { endpoint } from "./endpoint";
+
+export const tripQuerySchema = z.object({
+  mode: tripModeSchema,
+  from: idSchema,
+  to: idSchema,
+  date: dateSchema,
+  passengers: partySizeQuery,
+});
+
+export type TripQuery = z.infer<typeof tripQuerySchema>;
+
+export const searchPlaces = endpoint({
+  method: "get",
+  path: "/places",
+  summary: "Places by name, best first; an empty q gives popular ones",
+  access: "public",
+  status: 200,
+  query: z.object({
+    q: z.string().max(100),
+    mode: modeSchema.optional(),
+    lang: languageSchema.optional(),
+    /** Puts the places reachable from this one first; with an empty q, gives only those. */
+    from: idSchema.optional(),
+  }),
+  response: z.object({ places: z.array(placeMatchSchema) }),
+});
+
+export const getNearestCity = endpoint({
+  method: "get",
+  path: "/places/nearest",
+  summary: "The nearest city that a mode serves",
+  access: "public",
+  status: 200,
+  query: z.object({
+    lat: z.coerce.number<number>().min(-90).max(90),
+    lng: z.coerce.number<number>().min(-180).max(180),
+    mode: modeSchema.optional(),
+  }),
+  response: z.object({ place: placeMatchSchema.nullable() }),
+});
+
+export const getPlace = endpoint({
+  method: "get",
+  path: "/places/:id",
+  summary: "A place, with today's date there",
+  access: "public",
+  status: 200,
+  params: idParams,
+  response: placeMatchSchema.extend({ today: dateSchema }),
+});
+
+export const listOperators = endpoint({
+  method: "get",
+  path: "/operators",
+  summary: "All operators",
+  access: "public",
+  status: 200,
+  query: z.object({ mode: modeSchema.optional() }),
+  response: z.object({ operators: z.array(listedOperatorSchema) }),
+});
+
+export const getOperator = endpoint({
+  method: "get",
+  path: "/operators/:id",
+  summary: "An operator and its routes",
+  access: "public",
+  status: 200,
+  params: idParams,
+  response: listedOperatorSchema.extend({ routes: z.array(routeSchema) }),
+});
+
+export const listPopularRoutes = endpoint({
+  method: "get",
+  path: "/routes/popular",
+  summary: "The busiest routes",
+  access: "public",
+  status: 200,
+  query: z.object({ mode: tripModeSchema }),
+  response: z.object({ routes: z.array(routeSchema) }),
+});
+
+export const searchTrips = endpoint({
+  method: "get",
+  path: "/trips",
+  summary: "Direct departures on sale on a day",
+  access: "public",
+  status: 200,
+  query: tripQuerySchema,
+  response: z.object({ trips: z.array(tripSchema), noTrips: noTripsSchema.optional() }),
+});
+
+export const listDayFares = endpoint({
+  method: "get",
+  path: "/fares",
+  summary: "Each day's lowest fare, for a week around a date and never before today",
+  access: "public",
+  status: 200,
+  query: tripQuerySchema,
+  response: z.object({ days: z.array(dayFareSchema) }),
+});
+
+export const searchJourneys = endpoint({
+  method: "get",
+  path: "/journeys",
+  summary: "Ways with one or two changes",
+  access: "public",
+  status: 200,
+  query: tripQuerySchema,
+  response: z.object({ journeys: z.array(journeySchema) }),
+});
+
+export const getTrip = endpoint({
+  method: "get",
+  path: "/trips/:id",
+  summary: "A trip with its stops and notes",
+  access: "public",
+  status: 200,
+  params: idParams,
+  response: tripDetailSchema,
+});
+
+export const getSeats = endpoint({
+  method: "get",
+  path: "/trips/:id/seats",
+  summary: "A trip's live seat map",
+  access: "public",
+  status: 200,
+  params: idParams,
+  response: seatMapSchema,
+});

@@ -1,0 +1,40 @@
+import type { z } from "zod";
+
+/**
+ * Who may call. "public" and "hold" calls may carry a user's token too.
+ * "hold" needs the hold's token, or the user who owns it. "gateway" needs a webhook signature.
+ */
+export type Access = "public" | "hold" | "user" | "admin" | "partner" | "gateway";
+
+/** One API call, described once for the server's validation, the app's client and /openapi.json. */
+export interface Endpoint {
+  method: "get" | "post" | "put" | "patch" | "delete";
+  path: string;
+  summary: string;
+  access: Access;
+  status: 200 | 201 | 202 | 204;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  response?: z.ZodType;
+  /** Honours an Idempotency-Key header. */
+  idempotent?: boolean;
+  /** The request body is a file, not JSON. */
+  upload?: boolean;
+  /** The answer's media type, where it is not JSON. */
+  produces?: string;
+}
+
+export function endpoint<const E extends Endpoint>(definition: E): E {
+  return definition;
+}
+
+type Part = "params" | "query" | "body";
+
+/** What a client sends. */
+export type EndpointInput<E extends Endpoint> = { [K in Part & keyof E]: z.input<E[K]> };
+
+/** What a handler receives, after validation. */
+export type ValidInput<E extends Endpoint> = { [K in Part & keyof E]: z.output<E[K]> };
+
+export type EndpointOutput<E extends Endpoint> = E extends { response: infer R } ? z.output<R> : undefined;

@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { currencySchema, dateTimeSchema, idSchema, minorSchema, modeSchema, namesSchema } from "./common";
+
+export const promotionSchema = z.object({
+  code: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z0-9_-]{3,40}$/),
+  /** A headline in English and any other languages. */
+  titles: namesSchema.default({}),
+  mode: z.enum([...modeSchema.options, "all"]),
+  percentOff: z.int().min(1).max(50),
+  currency: currencySchema,
+  maxDiscountMinor: minorSchema,
+  minSpendMinor: minorSchema,
+  validFrom: dateTimeSchema,
+  validTo: dateTimeSchema,
+  maxUses: z.int32().min(1).nullable().default(null),
+  maxUsesPerUser: z.int32().min(1).nullable().default(null),
+});
+
+export const pointsEntrySchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  /** Null for an opening balance. */
+  bookingId: idSchema.nullable(),
+  bookingReference: z.string().nullable(),
+  currency: currencySchema,
+  delta: z.int(),
+  reason: z.enum(["earn", "redeem", "reverse"]),
+  createdAt: dateTimeSchema,
+});
+
+export const pointsSchema = z.object({
+  balances: z.record(currencySchema, z.int()),
+  entries: z.array(pointsEntrySchema),
+});
+
+export type Promotion = z.infer<typeof promotionSchema>;
+export type PointsEntry = z.infer<typeof pointsEntrySchema>;
+export type Points = z.infer<typeof pointsSchema>;

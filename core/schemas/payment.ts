@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { currencySchema, dateTimeSchema, idSchema, MAX_PASSENGERS, minorSchema } from "./common";
+import { passengerInputSchema, passengerTypeSchema } from "./passenger";
+
+export const paymentMethodSchema = z.enum(["card", "bank_transfer"]);
+
+const reductions = { promoCode: z.string().trim().max(40).optional(), points: z.int().min(0).max(1e12).optional() };
+
+export const quoteRequestSchema = z.object({
+  ...reductions,
+  /** Only each passenger's type counts for the price. */
+  passengers: z
+    .array(z.object({ type: passengerTypeSchema.default("adult") }))
+    .max(MAX_PASSENGERS)
+    .optional(),
+});
+
+export const quoteSchema = z.object({
+  subtotalMinor: minorSchema,
+  discountMinor: minorSchema,
+  pointsUsed: z.int(),
+  adminFeeMinor: z.literal(0),
+  totalMinor: minorSchema,
+  currency: currencySchema,
+  /** The most points that this payment can take from the caller's balance. */
+  maxPoints: z.int(),
+  pointsEarned: z.int(),
+  /** Each booking that the payment settles, with its refund terms. */
+  lines: z.array(
+    z.object({
+      bookingId: idSchema,
+      fares: z.array(z.object({ type: passengerTypeSchema, count: z.int(), priceMinor: minorSchema })),
+      subtotalMinor: minorSchema,
+      totalMinor: minorSchema,
+      cancellation: z.object({ refundMinor: minorSchema, until: dateTimeSchema }).nullable(),
+    }),
+  ),
+});
+
+export const payRequestSchema = z.object({
+  method: paymentMethodSchema,
+  cardToken: z.string().max(500).optional(),
+  bank: z.string().max(40).optional(),
+  ...reductions,
+  passengers: z.array(passengerInputSchema).min(1).max(MAX_PASSENGERS),
+  expectedTotalMinor: minorSchema.optional(),
+  /** Where the bank's page sends the traveller back to. Default: the web app. */
+  returnTo: z.enum(["web", "phone"]).optional(),
+});
+
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
+export type Quote = z.infer<typeof quoteSchema>;
+export type PayRequest = z.infer<typeof payRequestSchema>;

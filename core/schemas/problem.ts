@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+/** Every error code of the API, with its HTTP status. The app has a sentence for each. */
+export const PROBLEM_STATUS = {
+  invalid_request: 400,
+  malformed_json: 400,
+  unauthorized: 401,
+  invalid_signature: 401,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  too_large: 413,
+  idempotency_mismatch: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+
+  code_invalid: 400,
+  code_locked: 429,
+  phone_invalid: 400,
+  code_not_sent: 503,
+  account_in_use: 409,
+
+  unknown_place: 404,
+  same_place: 400,
+  date_past: 400,
+  rental_period: 400,
+  driver_too_young: 400,
+
+  seat_taken: 409,
+  unknown_seat: 400,
+  repeated_seat: 400,
+  sales_closed: 409,
+  legs_overlap: 400,
+  too_many_holds: 429,
+  hold_expired: 409,
+  payment_pending: 409,
+  already_paid: 409,
+
+  passenger_count: 400,
+  passport_required: 400,
+  passport_expired: 400,
+  licence_required: 400,
+  price_changed: 409,
+  card_required: 400,
+  unknown_bank: 400,
+
+  promo_unknown: 422,
+  promo_not_started: 422,
+  promo_expired: 422,
+  promo_wrong_mode: 422,
+  promo_wrong_currency: 422,
+  promo_min_spend: 422,
+  promo_used_up: 422,
+
+  not_refundable: 409,
+  cutoff_passed: 409,
+  not_confirmed: 409,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+export const problemSchema = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.int(),
+  code: z.enum(Object.keys(PROBLEM_STATUS) as ProblemCode[]),
+  detail: z.string().optional(),
+  /** With invalid_request: the fields at fault. */
+  errors: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+});
+
+export type ProblemBody = z.infer<typeof problemSchema>;

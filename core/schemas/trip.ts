@@ -1,0 +1,109 @@
+import { z } from "zod";
+import {
+  countrySchema,
+  currencySchema,
+  dateSchema,
+  dateTimeSchema,
+  idSchema,
+  minorSchema,
+  namesSchema,
+  tripModeSchema,
+} from "./common";
+import { cancelTermsSchema } from "./operator";
+import { placeNameSchema } from "./place";
+
+/** One run seen from one boarding stop to one alighting stop, in one class. */
+export const tripSchema = z.object({
+  id: idSchema,
+  /** The vehicle on its day. Trips that share it and their stops differ only in class. */
+  runId: idSchema,
+  operatorId: idSchema,
+  operatorName: z.string(),
+  operatorNames: namesSchema,
+  serviceNumber: z.string(),
+  /** Like "ETS Gold". */
+  serviceKind: z.string().nullable(),
+  mode: tripModeSchema,
+  fromPlaceId: idSchema,
+  toPlaceId: idSchema,
+  from: placeNameSchema,
+  to: placeNameSchema,
+  departAt: dateTimeSchema,
+  arriveAt: dateTimeSchema,
+  durationMinutes: z.int(),
+  fareClass: z.string(),
+  /** Like "2+1", "2+2 double", "sleeper" or "unseated". */
+  layout: z.string(),
+  priceMinor: minorSchema,
+  childPriceMinor: minorSchema,
+  seniorPriceMinor: minorSchema,
+  currency: currencySchema,
+  seated: z.boolean(),
+  /** The app translates wifi, usb, toilet, aircon, meal, blanket, tv and recline, and shows others as written. */
+  amenities: z.array(z.string()),
+  crossesBorder: z.boolean(),
+  ...cancelTermsSchema.shape,
+  seatsLeft: z.int(),
+  /** Set when the party does not fit now, and would once held seats lapse at this time. */
+  seatsMayFreeAt: dateTimeSchema.optional(),
+  /** Set when the party fits only by changing seats once. Hold `itemId` by quantity. */
+  seatChange: z.object({ itemId: idSchema, at: placeNameSchema }).optional(),
+});
+
+export const borderCrossingSchema = z.object({
+  fromCountry: countrySchema,
+  toCountry: countrySchema,
+  /** "stop": the checks are at this stop. "onward": they are on the way from it to the next one. */
+  where: z.enum(["stop", "onward"]),
+  /** The checkpoint's name, where the timetable gives one. */
+  checkpoint: z.string().nullable(),
+  note: namesSchema.nullable(),
+});
+
+export const tripStopSchema = z.object({
+  place: placeNameSchema,
+  countryCode: countrySchema,
+  arriveAt: dateTimeSchema,
+  departAt: dateTimeSchema,
+  border: borderCrossingSchema.optional(),
+});
+
+export const boardingSchema = z.object({
+  /** "qr": show the code at the door. "counter": swap it for a paper ticket. */
+  method: z.enum(["qr", "counter"]),
+  minutesBefore: z.int().min(0).max(240),
+});
+
+export const tripDetailSchema = tripSchema.extend({
+  /** From the boarding stop to the alighting stop. */
+  stops: z.array(tripStopSchema),
+  boarding: boardingSchema,
+  contact: z.string().nullable(),
+  /** Each note in English and in whichever other languages it has. */
+  notes: z.array(namesSchema),
+});
+
+export const journeySchema = z.object({
+  /** The legs in order, each in its cheapest class with room for the party. */
+  trips: z.array(tripSchema),
+});
+
+export const dayFareSchema = z.object({
+  date: dateSchema,
+  /** The lowest fare with room for the party, per currency. Empty when there is none. */
+  lowest: z.array(z.object({ priceMinor: minorSchema, currency: currencySchema })),
+});
+
+export const noTripsSchema = z.object({
+  reason: z.enum(["no_route", "not_running", "departed", "not_on_sale_yet"]),
+  nearestDate: dateSchema.nullable(),
+});
+
+export type Trip = z.infer<typeof tripSchema>;
+export type BorderCrossing = z.infer<typeof borderCrossingSchema>;
+export type TripStop = z.infer<typeof tripStopSchema>;
+export type Boarding = z.infer<typeof boardingSchema>;
+export type TripDetail = z.infer<typeof tripDetailSchema>;
+export type Journey = z.infer<typeof journeySchema>;
+export type DayFare = z.infer<typeof dayFareSchema>;
+export type NoTrips = z.infer<typeof noTripsSchema>;
