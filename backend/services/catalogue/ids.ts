@@ -1,0 +1,37 @@
+import { hash } from "node:crypto";
+import { dateOfDay, dayNumberOf } from "@ttb/core/rules/time";
+import type { Mode } from "@ttb/core/schemas/common";
+import { foldName } from "./foldName";
+
+/** Six bits a character, safe in a URL path. */
+export function digest(text: string, length: number): string {
+  return hash("sha256", text, "base64url").slice(0, length);
+}
+
+/** Spellings that differ only in case, accents, spacing or punctuation are one operator. */
+export function operatorIdOf(name: string, mode: Mode): string {
+  return `o${digest(`${mode}:${foldName(name) || name}`, 9)}`;
+}
+
+/** `key` is whatever tells an operator's services apart in every import, such as a train number. */
+export function serviceIdOf(operatorId: string, key: string): string {
+  return `s${digest(`${operatorId}:${key}`, 11)}`;
+}
+
+/** `day` is the service day, in days since 1970. */
+export function runIdOf(serviceId: string, day: number): string {
+  return serviceId + runSuffixOf(day);
+}
+
+export function runSuffixOf(day: number): string {
+  return `.${dateOfDay(day).replaceAll("-", "")}`;
+}
+
+export function parseRunId(runId: string): { serviceId: string; day: number } | undefined {
+  const match = /^([\w-]+)\.(\d{4})(\d\d)(\d\d)$/.exec(runId);
+  if (!match) return undefined;
+  const date = match.slice(2).join("-");
+  const day = dayNumberOf(date);
+  // Date.parse reads 30 February as 2 March, which would give one run two ids.
+  return Number.isNaN(day) || dateOfDay(day) !== date ? undefined : { serviceId: match[1]!, day };
+}

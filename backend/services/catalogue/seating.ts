@@ -1,0 +1,106 @@
+import type { SeatSection } from "@ttb/core/schemas/seat";
+import { LRUCache } from "lru-cache";
+import type { LayoutSeat, Seating } from "./timetable";
+
+export const LAYOUTS = ["2+1", "2+2", "1+1", "2+1 double", "2+2 double", "1+1 double", "sleeper", "unseated"] as const;
+
+export type Layout = (typeof LAYOUTS)[number];
+
+export interface SeatingOptions {
+  /** A rail coach's label. Its seats are coded like C-12A. */
+  coach?: string;
+  /** Only these berths of a sleeper, where upper and lower are sold as two classes of one coach. */
+  berth?: "upper" | "lower";
+  /** "centre": the two halves of the coach face each other. */
+  facing?: "forward" | "backward" | "centre";
+  tableRows?: readonly number[];
+  /** Seats like "1A", without the coach's label. */
+  accessible?: readonly string[];
+}
+
+interface Column {
+  letter: string;
+  berth?: "upper" | "lower";
+}
+
+/** The lower deck's size is fixed, so that no seat changes deck when the seat count does. */
+const LOWER_DECK_ROWS = 3;
+const BERTH_COLUMNS: Column[] = [
+  { letter: "A", berth: "lower" },
+  { letter: "B", berth: "upper" },
+  { letter: "C", berth: "upper" },
+  { letter: "D", berth: "lower" },
+];
+
+const built = new LRUCache<string, Seating>({ max: 1000 });
+
+export function isLayout(text: string): text is Layout {
+  return (LAYOUTS as readonly string[]).includes(text);
+}
+
+/** Seats are coded by row and letter from the front, so a different seat count only adds or drops the last ones. */
+export function seatingOf(layout: Layout, seats: number, options: SeatingOptions = {}): Seating {
+  const key = JSON.stringify([layout, seats, options]);
+  let seating = built.get(key);
+  if (!seating) {
+    seating = layout === "unseated" ? { seated: false, capacity: seats } : layOut(layout, seats, options);
+    built.set(key, seating);
+  }
+  return seating;
+}
+
+/** One class that spans several coaches. */
+export function joinSeatings(coaches: readonly Seating[]): Seating {
+  const seated = coaches.filter((coach) => coach.seated);
+  if (seated.length === 0) return { seated: false, capacity: coaches.reduce((all, one) => all + capacityOf(one), 0) };
+  return {
+    seated: true,
+    sections: seated.flatMap((coach) => coach.sections),
+    seats: seated.flatMap((coach) => coach.seats),
+  };
+}
+
+export function capacityOf(seating: Seating): number {
+  return seating.seated ? seating.seats.length : seating.capacity;
+}
+
+function layOut(layout: Layout, count: number, options: SeatingOptions): Seating {
+  const { columns, aisleAfter } = columnsOf(layout, options);
+  const rows = Math.ceil(count / columns.length);
+  const sections = sectionsOf(layout, rows, options).map((part) => ({ ...part, cols: columns.length, aisleAfter }));
+  const front = sections[0]!;
+  const seats = Array.from({ length: count }, (_, index): LayoutSeat => {
+    const row = Math.floor(index / columns.length) + 1;
+    const { letter, berth } = columns[index % columns.length]!;
+    const facing = options.facing === "centre" ? (row <= rows / 2 ? "backward" : "forward") : options.facing;
+    return {
+      code: `${options.coach ? `${options.coach}-` : ""}${row}${letter}`,
+      section: row > front.rows ? sections[1]!.id : front.id,
+      row: row > front.rows ? row - front.rows : row,
+      col: (index % columns.length) + 1,
+      ...(berth && { berth }),
+      ...(facing && { facing }),
+      ...(options.tableRows?.includes(row) && { table: true }),
+      ...(options.accessible?.includes(`${row}${letter}`) && { accessible: true }),
+    };
+  });
+  return { seated: true, sections, seats };
+}
+
+function columnsOf(layout: Layout, { berth }: SeatingOptions): { columns: Column[]; aisleAfter: number } {
+  if (layout === "sleeper") {
+    const columns = BERTH_COLUMNS.filter((column) => !berth || column.berth === berth);
+    return { columns, aisleAfter: columns.length / 2 };
+  }
+  const [left, right] = [Number(layout[0]), Number(layout[2])];
+  return { columns: [..."ABCD".slice(0, left + right)].map((letter) => ({ letter })), aisleAfter: left };
+}
+
+function sectionsOf(layout: Layout, rows: number, options: SeatingOptions): Omit<SeatSection, "cols" | "aisleAfter">[] {
+  if (options.coach) return [{ id: options.coach, kind: "coach", rows }];
+  if (!layout.endsWith("double") || rows <= LOWER_DECK_ROWS) return [{ id: "cabin", kind: "cabin", rows }];
+  return [
+    { id: "lower", kind: "lower_deck", rows: LOWER_DECK_ROWS },
+    { id: "upper", kind: "upper_deck", rows: rows - LOWER_DECK_ROWS },
+  ];
+}
