@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { createURL } from "expo-linking";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+import { CurrencyDisplay } from "@/components/common/Price";
+import { appName } from "@/device/appInfo";
+import { useCurrencyDisplay } from "@/hooks/useCurrencyDisplay";
+import { useReconnect } from "@/hooks/useReconnect";
+import { colors } from "@/theme/tokens";
+import { AccountEffects } from "./AccountEffects";
+import { BookingEffects } from "./BookingEffects";
+import type { AppParams, Route } from "./navigation";
+import { navigationRef } from "./navigationRef";
+import { bookingRoutes } from "./routes/booking";
+import { browseRoutes } from "./routes/browse";
+import { tripRoutes } from "./routes/trips";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createStackNavigator<AppParams>();
+
+const routes = Object.entries({ ...tripRoutes, ...bookingRoutes, ...browseRoutes }) as [
+  keyof AppParams,
+  Route<keyof AppParams>,
+][];
+
+const linking: LinkingOptions<AppParams> = {
+  prefixes: [createURL("/")],
+  config: {
+    path: Platform.OS === "web" ? "app" : undefined,
+    // A screen opened by a link has Home behind it.
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: { Home: "", MyTrips: "my-trips", Account: "account" } },
+      ...Object.fromEntries(routes.map(([name, { path, parse }]) => [name, { path, parse }])),
+    },
+  },
+};
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.background, border: colors.cardBorder },
+};
+
+export function AppNavigator(): ReactElement {
+  const currencyDisplay = useCurrencyDisplay();
+  useReconnect();
+
+  return (
+    <CurrencyDisplay value={currencyDisplay}>
+      {" "}
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        theme={theme}
+        documentTitle={{ formatter: () => appName }}
+      >
+        {/* Without flex, a card grows with its content in a browser and nothing scrolls. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {routes.map(([name, { component, options }]) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Navigator>
+        <BookingEffects />
+        <AccountEffects />
+      </NavigationContainer>
+    </CurrencyDisplay>
+  );
+}

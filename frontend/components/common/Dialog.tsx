@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+
+interface Props {
+  visible: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  loading?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A question with two answers. `Alert` does nothing in a browser. */
+export function Dialog(props: Props): ReactElement {
+  const { message, confirmLabel, cancelLabel, destructive, loading, onConfirm, children, ...sheet } = props;
+  const { t } = useTranslation();
+  const answers = (
+    <>
+      <Button label={confirmLabel} variant={destructive ? "danger" : "primary"} loading={loading} onPress={onConfirm} />
+      <Button label={cancelLabel ?? t("common.cancel")} variant="secondary" onPress={sheet.onClose} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} footer={answers}>
+      {message ? <AppText>{message}</AppText> : null}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, size, space } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Shows the back arrow. A tab has none, and gets a large title. */
+  onBack?: () => void;
+  headerRight?: ReactNode;
+  /** Pinned under the header. */
+  top?: ReactNode;
+  /** Pinned at the foot, above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself; it then gets no padding either. */
+  scroll?: boolean;
+  refreshControl?: ScrollViewProps["refreshControl"];
+  children?: ReactNode;
+}
+
+export function Screen(props: Props): ReactElement {
+  const { title, subtitle, onBack, headerRight, top, footer, scroll = true, refreshControl, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // On a tab, the tab bar already covers the home indicator.
+  const paddingBottom = onBack || footer ? insets.bottom : 0;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
+        <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
+          {onBack && <IconButton icon="arrow-back" label={t("common.back")} color="text" onPress={() => onBack()} />}
+          <View style={styles.fill}>
+            <AppText role="heading" variant={onBack ? "title" : "display"} numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" color="secondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {headerRight}
+        </Row>
+        {top ? <View style={styles.top}>{top}</View> : null}
+        {scroll ? (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: { minHeight: size.touch + space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  headerWithBack: { paddingLeft: space.xs },
+  top: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.lg, padding: space.gutter, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+});

@@ -1,0 +1,131 @@
+import { offsetMinutesOf } from "@ttb/core/rules/time";
+import type { TripStop } from "@ttb/core/schemas/trip";
+import { Fragment, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "@/i18n/useFormat";
+import { colors, size, space } from "@/theme/tokens";
+import { laterDayMark, minutesBetween } from "@/utils/time";
+import { AppText } from "./AppText";
+import { BorderNotice } from "./BorderNotice";
+import { Icon } from "./Icon";
+import { Note } from "./Note";
+import { Touchable } from "./Touchable";
+
+const BAR = 17;
+
+interface RungProps {
+  color: string;
+  time?: string;
+  mark?: "first" | "stop" | "last";
+  children: ReactNode;
+}
+
+function Rung({ color, time, mark, children }: RungProps): ReactElement {
+  return (
+    <View style={styles.rung}>
+      <AppText variant="row" weight={mark === "stop" ? "regular" : "semibold"} style={styles.time}>
+        {time}
+      </AppText>
+      <View
+        style={[styles.bar, { backgroundColor: color }, mark === "first" && styles.top, mark === "last" && styles.foot]}
+      >
+        {mark && <View style={mark === "stop" ? styles.dot : styles.disc} />}
+      </View>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+interface Props {
+  stops: readonly TripStop[];
+  color: string;
+  /** The time that "+1" counts from, when an earlier leg starts the journey. */
+  startAt?: string;
+}
+
+/** A trip's stops. The ends, borders and changes of clock always show; the other stops unfold. */
+export function Timeline({ stops, color, startAt }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [unfolded, setUnfolded] = useState(false);
+  const [first, last] = [stops[0], stops.at(-1)];
+  if (!first || !last) return null;
+
+  const between = stops.length - 2;
+  const duration = format.duration(minutesBetween(first.departAt, last.arriveAt));
+  const summary = (
+    <AppText variant="row" color={between > 0 ? "accent" : "secondary"} style={styles.summary}>
+      {between > 0 ? t("trip.stops", { count: between }) : t("trip.nonstop")} · {duration}
+    </AppText>
+  );
+
+  return (
+    <View>
+      {stops.map((stop, index) => {
+        const at = stop === first ? stop.departAt : stop.arriveAt;
+        const mark = stop === first ? "first" : stop === last ? "last" : "stop";
+        const shift = offsetMinutesOf(at) - offsetMinutesOf(stops[index - 1]?.departAt ?? at);
+        const notice = stop.border && (
+          <BorderNotice stop={stop} border={stop.border} passingThrough={mark === "stop"} />
+        );
+        return (
+          <Fragment key={index}>
+            {shift !== 0 && (
+              <Rung color={color}>
+                <Note
+                  icon="time-outline"
+                  color="warning"
+                  text={t(shift < 0 ? "trip.clockBack" : "trip.clockForward", {
+                    duration: format.duration(Math.abs(shift)),
+                  })}
+                />
+              </Rung>
+            )}
+            {(mark !== "stop" || unfolded || stop.border) && (
+              <Rung
+                color={color}
+                mark={mark}
+                time={`${format.time(at)} ${laterDayMark(startAt ?? first.departAt, at)}`}
+              >
+                <AppText variant={mark === "stop" ? "row" : "label"}>{format.name(stop.place)}</AppText>
+                {notice}
+              </Rung>
+            )}
+            {stop === first && (
+              <Rung color={color}>
+                {between > 0 ? (
+                  <Touchable aria-expanded={unfolded} style={styles.unfold} onPress={() => setUnfolded(!unfolded)}>
+                    {summary}
+                    <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={16} color="accent" />
+                  </Touchable>
+                ) : (
+                  summary
+                )}
+              </Rung>
+            )}
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rung: { flexDirection: "row", gap: space.sm },
+  time: { width: 58, paddingTop: space.xs + 1 },
+  bar: { width: BAR, alignItems: "center" },
+  top: { marginTop: 7, borderTopLeftRadius: BAR / 2, borderTopRightRadius: BAR / 2 },
+  foot: { height: 24, justifyContent: "flex-end", borderBottomLeftRadius: BAR / 2, borderBottomRightRadius: BAR / 2 },
+  disc: { width: 11, height: 11, margin: 3, borderRadius: 6, backgroundColor: colors.background },
+  dot: { width: 5, height: 5, marginTop: 12, borderRadius: 3, backgroundColor: colors.background },
+  content: { flex: 1, gap: space.xs, paddingVertical: space.xs },
+  unfold: {
+    minHeight: size.touch,
+    marginVertical: -space.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+  },
+  summary: { flexShrink: 1 },
+});

@@ -1,0 +1,15 @@
+import type { PlaceMatch } from "@ttb/core/schemas/place";
+import type { ReactElement } from "react";
+import type { TourSearch } from "@/utils/searches";
+
+interface Props {
+  city: PlaceMatch | null;
+  /** Today's date in that city. */
+  today: string;
+  onPickCity: () => void;
+  onSearch: (search: TourSearch) => void;
+}
+
+export function TourSearchForm(_props: Props): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { useReachability } from "@/api/reachability";
+
+/** False when the device has no network, or the server has stopped answering. */
+export function useOnline(): boolean {
+  return useReachability(({ connected, answering }) => connected && answering);
+}

@@ -1,0 +1,77 @@
+import { shiftDate } from "@ttb/core/rules/time";
+import type { Currency, Language, Names } from "@ttb/core/schemas/common";
+import type { CancelTerms } from "@ttb/core/schemas/operator";
+import { format } from "date-fns/format";
+import { enGB } from "date-fns/locale/en-GB";
+import { id } from "date-fns/locale/id";
+import { ms } from "date-fns/locale/ms";
+import { th } from "date-fns/locale/th";
+import { zhCN } from "date-fns/locale/zh-CN";
+import type { TFunction } from "i18next";
+import { formatMoney } from "@/utils/money";
+import { asCalendarDay, clockOf } from "@/utils/time";
+
+const DATE_LOCALES = { en: enGB, zh: zhCN, ms, th, id };
+const NIGHT_ENDS = "05:00";
+
+/** Dates and times are the API's text, and are shown on their own place's clock. */
+export interface Format {
+  language: Language;
+  money: (minor: number, currency: Currency) => string;
+  /** Mon 8 Mar */
+  day: (at: string) => string;
+  /** 8 Mar 2027 */
+  date: (at: string) => string;
+  /** 22:30 */
+  time: (at: string) => string;
+  /** Mon 8 Mar, 22:30 */
+  dayTime: (at: string) => string;
+  duration: (minutes: number) => string;
+  /** "Night of Mon to Tue" for a time in the small hours, otherwise null. */
+  night: (at: string) => string | null;
+  /** A place's or an operator's name in this language, or else its local one. */
+  name: (named: { name: string; names: Names }) => string;
+  operator: (item: { operatorName: string; operatorNames: Names }) => string;
+  /** A note in this language, or else in English. */
+  text: (translations: Names) => string;
+  fareClass: (fareClass: string) => string;
+  amenity: (amenity: string) => string;
+  /** "Full refund until 24 h before" */
+  terms: (terms: CancelTerms) => string;
+}
+
+export function createFormat(language: Language, t: TFunction): Format {
+  const calendar = (at: string, pattern: string): string =>
+    format(asCalendarDay(at), pattern, { locale: DATE_LOCALES[language] });
+  const day = (at: string): string => calendar(at, t("common.dayPattern"));
+  const weekday = (at: string): string => calendar(at, t("common.weekdayPattern"));
+  // Operators write their own classes and amenities, so only the usual ones have a translation.
+  const known = (group: "classes" | "amenities", text: string): string =>
+    t(`trip.${group}.${text.toLowerCase().replace(/\W/g, "_")}`, { defaultValue: "" }) || text;
+
+  return {
+    language,
+    money: (minor, currency) => formatMoney(minor, currency, language),
+    day,
+    date: (at) => calendar(at, t("common.datePattern")),
+    time: clockOf,
+    dayTime: (at) => `${day(at)}, ${clockOf(at)}`,
+    duration: (total) => {
+      const parts = { hours: Math.floor(total / 60), minutes: Math.round(total % 60) };
+      if (parts.hours === 0) return t("common.minutes", parts);
+      return t(parts.minutes === 0 ? "common.hours" : "common.hoursMinutes", parts);
+    },
+    night: (at) =>
+      clockOf(at) < NIGHT_ENDS ? t("common.nightOf", { before: weekday(shiftDate(at, -1)), after: weekday(at) }) : null,
+    name: ({ name, names }) => names[language] ?? name,
+    operator: ({ operatorName, operatorNames }) => operatorNames[language] ?? operatorName,
+    text: (translations) => translations[language] ?? translations.en ?? "",
+    fareClass: (fareClass) => known("classes", fareClass),
+    amenity: (amenity) => known("amenities", amenity),
+    terms: ({ cancelPolicy, cancelCutoffHours: hours }) => {
+      const policy = t(`trip.policy.${cancelPolicy}`);
+      if (cancelPolicy === "none") return policy;
+      return t(hours === 0 ? "trip.untilStart" : "trip.untilHoursBefore", { policy, hours });
+    },
+  };
+}

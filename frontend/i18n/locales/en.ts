@@ -1,0 +1,13 @@
+import { account } from "./en/account";
+import { booking } from "./en/booking";
+import { catalogue } from "./en/catalogue";
+import { common } from "./en/common";
+import { errors } from "./en/errors";
+import { rentals } from "./en/rentals";
+import { results } from "./en/results";
+import { search } from "./en/search";
+import { seats } from "./en/seats";
+import { tickets } from "./en/tickets";
+import { trip } from "./en/trip";
+
+export const en = { account, booking, catalogue, common, errors, rentals, results, search, seats, tickets, trip };

@@ -1,0 +1,3 @@
+import type { seats as en } from "../en/seats";
+
+export const seats: typeof en = {};

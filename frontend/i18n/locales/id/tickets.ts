@@ -1,0 +1,3 @@
+import type { tickets as en } from "../en/tickets";
+
+export const tickets: typeof en = {};

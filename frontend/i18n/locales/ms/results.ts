@@ -1,0 +1,3 @@
+import type { results as en } from "../en/results";
+
+export const results: typeof en = {};

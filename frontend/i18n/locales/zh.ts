@@ -1,0 +1,13 @@
+import { account } from "./zh/account";
+import { booking } from "./zh/booking";
+import { catalogue } from "./zh/catalogue";
+import { common } from "./zh/common";
+import { errors } from "./zh/errors";
+import { rentals } from "./zh/rentals";
+import { results } from "./zh/results";
+import { search } from "./zh/search";
+import { seats } from "./zh/seats";
+import { tickets } from "./zh/tickets";
+import { trip } from "./zh/trip";
+
+export const zh = { account, booking, catalogue, common, errors, rentals, results, search, seats, tickets, trip };

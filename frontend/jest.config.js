@@ -1,0 +1,13 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/**/__tests__/*.test.{ts,tsx}"],
+  setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation))",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };

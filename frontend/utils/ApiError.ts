@@ -1,0 +1,17 @@
+import type { ProblemBody, ProblemCode } from "@ttb/core/schemas/problem";
+
+/** After "offline" or "timeout" nobody knows whether the server acted. */
+export type ErrorCode = ProblemCode | "offline" | "timeout";
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly problem?: ProblemBody,
+  ) {
+    super(problem?.detail ?? code);
+  }
+}
+
+export function errorCode(error: unknown): ErrorCode {
+  return error instanceof ApiError ? error.code : "internal";
+}
