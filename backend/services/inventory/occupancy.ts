@@ -1,0 +1,69 @@
+import { LRUCache } from "lru-cache";
+import { selectChangedRuns, type ChangedRun } from "@/db/booking/occupancy";
+import type { Database } from "@/db/database";
+import { createBatcher } from "@/utils/batcher";
+import { oncePer } from "@/utils/oncePer";
+import type { Claim, RunOccupancy } from "./availability";
+
+/** About 40 MB. */
+const MOST_CACHED_CLAIMS = 400_000;
+const ENTRY_WEIGHT_IN_CLAIMS = 3;
+
+export interface Occupancy {
+  /** The database's clock, in milliseconds. */
+  now: number;
+  catalogueVersion: number;
+  /** Only for a run that was asked for. */
+  of(runId: string): RunOccupancy;
+}
+
+interface CachedRun extends RunOccupancy {
+  readonly version: number;
+  readonly firstLapse: number;
+}
+
+const UNTOUCHED = cachedRun(0, false, []);
+
+/** Always asks the database, but reads again only the runs whose version has changed. */
+export function readOccupancy(context: { db: Database }, runIds: readonly string[]): Promise<Occupancy> {
+  return readerOf(context.db)(runIds);
+}
+
+const readerOf = oncePer((db: Database) => {
+  const cache = new LRUCache<string, CachedRun>({
+    maxSize: MOST_CACHED_CLAIMS,
+    sizeCalculation: (run) => run.claims.length + ENTRY_WEIGHT_IN_CLAIMS,
+  });
+
+  return createBatcher<readonly string[], Occupancy>({ inFlight: 1, size: 200 }, async (requests) => {
+    const runs = new Map<string, CachedRun>();
+    for (const runIds of requests) for (const id of runIds) runs.set(id, cache.get(id) ?? UNTOUCHED);
+    const keep = (id: string, run: CachedRun): void => {
+      runs.set(id, run);
+      cache.set(id, run);
+    };
+
+    const [answer] = await selectChangedRuns(db, [[...runs.keys()], Array.from(runs.values(), (run) => run.version)]);
+    const { now, catalogueVersion, changed } = answer!;
+    for (const row of changed ?? []) keep(row[0], fromRow(row));
+    for (const [id, run] of runs) if (run.firstLapse <= now) keep(id, withoutLapsed(run, now));
+
+    const occupancy: Occupancy = { now, catalogueVersion, of: (runId) => runs.get(runId)! };
+    return requests.map(() => occupancy);
+  });
+});
+
+function fromRow([, version, cancelled, tuples]: ChangedRun): CachedRun {
+  const claims = (tuples ?? []).map(([unit, from, to, lapsesAt]) => ({ unit, from, to, lapsesAt }));
+  return cachedRun(version, cancelled, claims);
+}
+
+function withoutLapsed({ version, cancelled, claims }: CachedRun, now: number): CachedRun {
+  const live = claims.filter((claim) => claim.lapsesAt === null || claim.lapsesAt > now);
+  return cachedRun(version, cancelled, live);
+}
+
+function cachedRun(version: number, cancelled: boolean, claims: Claim[]): CachedRun {
+  const firstLapse = claims.reduce((first, claim) => Math.min(first, claim.lapsesAt ?? Infinity), Infinity);
+  return { version, cancelled, claims, firstLapse };
+}
