@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { dateTimeSchema, idParams, idSchema } from "../schemas/common";
 import { endpoint } from "./endpoint";
 
 export const getHealth = endpoint({
@@ -16,5 +17,66 @@ export const getConfig = endpoint({
   summary: "What the app must know of this server",
   access: "public",
   status: 200,
-  response: z.object({ demo: z.boolean(), cardTokenUrl: z.url() }),
+  response: z.object({ demo: z.boolean(), cardTokenUrl: z.url(), phoneSignIn: z.boolean() }),
+});
+
+export const getLiveness = endpoint({
+  ...getHealth,
+  path: "/health/live",
+  summary: "Answers while the process runs, even when the database is away",
+});
+
+export const getOpenApi = endpoint({
+  method: "get",
+  path: "/openapi.json",
+  summary: "This description",
+  access: "public",
+  status: 200,
+  response: z.looseObject({ openapi: z.string() }),
+});
+
+export const getMetrics = endpoint({
+  method: "get",
+  path: "/admin/metrics",
+  summary: "This process's Prometheus metrics",
+  access: "admin",
+  status: 200,
+  produces: "text/plain; version=0.0.4; charset=utf-8",
+});
+
+const partnerSchema = z.object({
+  id: idSchema,
+  name: z.string().trim().min(1).max(100),
+  createdAt: dateTimeSchema,
+  revokedAt: dateTimeSchema.nullable(),
+});
+
+export type PartnerRecord = z.infer<typeof partnerSchema>;
+
+export const createPartner = endpoint({
+  method: "post",
+  path: "/admin/partners",
+  summary: "Issue a partner site's key, which is shown only this once",
+  access: "admin",
+  status: 201,
+  body: partnerSchema.pick({ name: true }),
+  response: partnerSchema.extend({ key: z.string() }),
+});
+
+export const listPartners = endpoint({
+  method: "get",
+  path: "/admin/partners",
+  summary: "Partner sites",
+  access: "admin",
+  status: 200,
+  response: z.object({ partners: z.array(partnerSchema) }),
+});
+
+export const revokePartner = endpoint({
+  method: "delete",
+  path: "/admin/partners/:id",
+  summary: "Revoke a partner site's key. Its bookings stand",
+  access: "admin",
+  status: 204,
+  params: idParams,
 });

@@ -48,6 +48,18 @@ export const feedbackInputSchema = z.object({
   appVersion: z.string().trim().min(1).max(40),
 });
 
+export const feedbackSchema = feedbackInputSchema.extend({
+  id: idSchema,
+  userId: idSchema.nullable(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  createdAt: dateTimeSchema,
+  reply: z.string().nullable(),
+  repliedAt: dateTimeSchema.nullable(),
+});
+
+export type Feedback = z.infer<typeof feedbackSchema>;
+export type Profile = z.infer<typeof profileSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Contact = z.infer<typeof contactSchema>;
 export type FeedbackInput = z.infer<typeof feedbackInputSchema>;

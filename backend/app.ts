@@ -1,0 +1,78 @@
+import type { Endpoint } from "@ttb/core/api/endpoint";
+import express, { type Express, type Router } from "express";
+import type { Context } from "@/context";
+import { gate } from "@/middleware/gate";
+import { createMetrics } from "@/middleware/metrics";
+import { answerErrors, sendProblem } from "@/middleware/respond";
+import { toRequestHandler, type Route } from "@/middleware/route";
+import { webApp } from "@/middleware/webApp";
+import { Problem } from "@/problem";
+import { accountRoutes } from "@/routes/account";
+import { auditRoutes } from "@/routes/audit";
+import { authRoutes } from "@/routes/auth";
+import { bookingRoutes } from "@/routes/bookings";
+import { carRoutes } from "@/routes/cars";
+import { counterRoutes } from "@/routes/counter";
+import { feedbackRoutes } from "@/routes/feedback";
+import { holdRoutes } from "@/routes/holds";
+import { importRoutes } from "@/routes/imports";
+import { operatorRoutes } from "@/routes/operators";
+import { partnerRoutes } from "@/routes/partner";
+import { partnerKeyRoutes } from "@/routes/partnerKeys";
+import { placeRoutes } from "@/routes/places";
+import { pointsRoutes } from "@/routes/points";
+import { promotionRoutes } from "@/routes/promotions";
+import { rateRoutes } from "@/routes/rates";
+import { systemRoutes } from "@/routes/system";
+import { tourRoutes } from "@/routes/tours";
+import { tripRoutes } from "@/routes/trips";
+import { webhookRoutes } from "@/routes/webhooks";
+
+/** Express tries routes in order, so the busiest come first. */
+const AREAS = [
+  placeRoutes,
+  tripRoutes,
+  holdRoutes,
+  bookingRoutes,
+  webhookRoutes,
+  operatorRoutes,
+  promotionRoutes,
+  pointsRoutes,
+  authRoutes,
+  accountRoutes,
+  carRoutes,
+  tourRoutes,
+  rateRoutes,
+  partnerRoutes,
+  feedbackRoutes,
+  counterRoutes,
+  importRoutes,
+  auditRoutes,
+  partnerKeyRoutes,
+];
+
+/** What the demo adds to the API. */
+export interface Additions {
+  routes?: Route[];
+  routers?: Record<string, Router>;
+}
+
+export function createApp(context: Context, additions: Additions): { app: Express; endpoints: Endpoint[] } {
+  const metrics = createMetrics(context.db);
+  const routes = [
+    ...AREAS.flatMap((area) => area(context)),
+    ...systemRoutes(context, metrics, () => endpoints),
+    ...(additions.routes ?? []),
+  ];
+  const endpoints: Endpoint[] = routes.map(({ endpoint }) => endpoint);
+
+  const app = express().disable("x-powered-by").set("trust proxy", context.settings.trustedProxies);
+  app.use(gate(context, metrics));
+  for (const route of routes) app[route.endpoint.method](route.endpoint.path, toRequestHandler(context, route));
+  for (const [path, router] of Object.entries(additions.routers ?? {})) app.use(path, router);
+  app.get("/", (_req, res) => res.redirect("/app/"));
+  app.use("/app", webApp(context.settings));
+  app.use((_req, res) => sendProblem(res, new Problem("not_found", "No such path. See /openapi.json.")));
+  app.use(answerErrors(context.log));
+  return { app, endpoints };
+}

@@ -1,0 +1,29 @@
+import { Command } from "commander";
+import { isDatabaseOutage } from "@/db/errors";
+import { UsageError } from "@/utils/usageError";
+import { version } from "../../package.json";
+import { addAuditCommands } from "./audit";
+import { addDemoCommand } from "./demo";
+import { addGatewayCommands } from "./gateway";
+import { addImportCommands } from "./import";
+import { addServeCommand } from "./serve";
+
+const program = new Command("ttb")
+  .description("Sell bus, train, ferry, car and tour bookings. Settings come from the environment.")
+  .version(version)
+  .showHelpAfterError();
+
+addDemoCommand(program);
+addServeCommand(program);
+addImportCommands(program);
+addAuditCommands(program);
+addGatewayCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof UsageError) console.error(error.message);
+  else if (isDatabaseOutage(error)) console.error(`Cannot reach the database. Check DATABASE_URL. (${String(error)})`);
+  else console.error(error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,61 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import type { AccountTables } from "./tables/accounts";
+import type { BookingTables } from "./tables/booking";
+import type { CatalogueTables } from "./tables/catalogue";
+import type { PlatformTables } from "./tables/platform";
+import type { RentalTables } from "./tables/rentals";
+
+export type Tables = PlatformTables & AccountTables & CatalogueTables & RentalTables & BookingTables;
+
+/** The database or a transaction on it. Names are camelCase here and snake_case in SQL. */
+export type Db = Kysely<Tables>;
+
+export type DatabaseLocation = { url: string; poolSize: number } | { folder: string };
+
+const { INT8, NUMERIC, DATE } = pg.types.builtins;
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+// A calendar date has no zone, so it stays text.
+types.setTypeParser(DATE, String);
+
+export class Database extends Kysely<Tables> {
+  constructor(
+    readonly pool: pg.Pool,
+    readonly embedded: boolean,
+    private readonly closeEngine?: () => Promise<void>,
+  ) {
+    super({
+      dialect: new PostgresDialect({ pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.pool.end();
+    await this.closeEngine?.();
+  }
+}
+
+export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+  if ("url" in location) {
+    const config = { connectionString: location.url, max: location.poolSize, keepAlive: true };
+    return new Database(createPool({ ...config, connectionTimeoutMillis: 10_000 }), false);
+  }
+  // Loaded on demand, which saves a process on PostgreSQL the memory.
+  const { openEmbedded } = await import("./embedded");
+  const { config, close } = await openEmbedded(location.folder);
+  // An import holds the only connection for as long as it takes, so others wait longer.
+  return new Database(createPool({ ...config, connectionTimeoutMillis: 30_000 }), true, close);
+}
+
+function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...config, types, application_name: "ttb", idleTimeoutMillis: 0 });
+  // When PostgreSQL restarts, queries in flight reject and the pool replaces its connections.
+  // The same errors also come as events, which would end the process if nothing listened.
+  const ignore = (): void => {};
+  pool.on("error", ignore);
+  pool.on("connect", (client) => client.on("error", ignore));
+  return pool;
+}

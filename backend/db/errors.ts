@@ -1,0 +1,20 @@
+const UNIQUE_VIOLATION = "23505";
+
+/** Classes 08 (connection), 53 (out of resources) and 57P (shutting down or starting), and the socket's own errors. */
+const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+
+/** pg gives these no code. */
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/;
+
+export function isUniqueViolation(error: unknown): boolean {
+  return sqlState(error) === UNIQUE_VIOLATION;
+}
+
+/** Whether the database is away or too busy, so that the same call may work in a moment. */
+export function isDatabaseOutage(error: unknown): boolean {
+  return OUTAGE_CODE.test(sqlState(error) ?? "") || (error instanceof Error && OUTAGE_MESSAGE.test(error.message));
+}
+
+export function sqlState(error: unknown): string | undefined {
+  return error instanceof Error && "code" in error ? String(error.code) : undefined;
+}

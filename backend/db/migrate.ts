@@ -1,0 +1,28 @@
+import { Migrator, sql, type Migration } from "kysely";
+import type { Db } from "./database";
+import { platformSchema } from "./migrations/001-platform";
+import { accountSchema } from "./migrations/002-accounts";
+import { catalogueSchema } from "./migrations/003-catalogue";
+import { rentalSchema } from "./migrations/004-rentals";
+import { bookingSchema } from "./migrations/005-booking";
+
+const SCRIPTS = {
+  "001-platform": platformSchema,
+  "002-accounts": accountSchema,
+  "003-catalogue": catalogueSchema,
+  "004-rentals": rentalSchema,
+  "005-booking": bookingSchema,
+};
+
+/** Applies what is missing in one transaction, under an advisory lock, so processes may start together. */
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(SCRIPTS).map(([name, script]): [string, Migration] => [
+      name,
+      { up: async (transaction) => void (await sql.raw(script).execute(transaction)) },
+    ]),
+  );
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

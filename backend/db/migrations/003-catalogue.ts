@@ -1,0 +1,3 @@
+export const catalogueSchema = /* sql */ `
+  SELECT 1;
+`;

@@ -1,0 +1,3 @@
+export const rentalSchema = /* sql */ `
+  SELECT 1;
+`;

@@ -1,0 +1,17 @@
+import type { Db } from "../database";
+import type { Mode } from "../tables/platform";
+
+export interface Installation {
+  mode: Mode;
+  secret: string;
+}
+
+/** Stores `proposed` in a new database, and returns whatever the database was first started with. */
+export async function settleInstallation(db: Db, proposed: Installation): Promise<Installation> {
+  await db
+    .insertInto("installation")
+    .values(proposed)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return db.selectFrom("installation").select(["mode", "secret"]).executeTakeFirstOrThrow();
+}

@@ -1,0 +1,12 @@
+import { deleteLapsedRows, vacuum } from "@/db/platform/upkeep";
+import type { Job } from "./runner";
+
+export const upkeepJobs: Job[] = [
+  { name: "delete-lapsed-rows", everySeconds: 600, run: ({ db }) => deleteLapsedRows(db) },
+  {
+    name: "vacuum",
+    everySeconds: 120,
+    // PostgreSQL has its autovacuum; the embedded database has none.
+    run: async ({ db }) => (db.embedded ? vacuum(db) : undefined),
+  },
+];

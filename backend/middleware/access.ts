@@ -1,0 +1,87 @@
+import type { IncomingHttpHeaders } from "node:http";
+import type { Access, Endpoint } from "@ttb/core/api/endpoint";
+import type { Request } from "express";
+import { z } from "zod";
+import type { Context } from "@/context";
+import { Problem } from "@/problem";
+import { findSessionUserId } from "@/services/accounts/sessions";
+import { findPartner, type Partner } from "@/services/partnerKeys";
+import { isLoopback, networkOf } from "@/utils/addresses";
+import { sameSecret } from "@/utils/secrets";
+import { validate } from "./input";
+
+const idempotencyHeader = z.object({ "idempotency-key": z.string().regex(/^[!-~]{1,255}$/) });
+
+/** Who is calling. Each fact is worked out only when a handler asks for it. */
+export class Caller {
+  userId: string | undefined;
+  partner: Partner | undefined;
+  idempotencyKey: string | undefined;
+
+  constructor(
+    private readonly context: Context,
+    private readonly req: Request,
+  ) {}
+
+  get headers(): IncomingHttpHeaders {
+    return this.req.headers;
+  }
+
+  get bearer(): string | undefined {
+    return /^Bearer +(\S+)$/i.exec(this.headers.authorization ?? "")?.[1];
+  }
+
+  get holdToken(): string | undefined {
+    return this.req.get("x-hold-token") || undefined;
+  }
+
+  /** The subject for limits. X-Forwarded-For counts only as far as TRUSTED_PROXIES vouch for it. */
+  get address(): string {
+    return networkOf(this.req.ip ?? "");
+  }
+
+  /** On this machine, and neither through a proxy nor under another site's name. */
+  get isLocal(): boolean {
+    const proxied = "x-forwarded-for" in this.headers || "forwarded" in this.headers;
+    return !proxied && isLoopback(this.req.socket.remoteAddress ?? "") && isLoopback(this.req.hostname);
+  }
+
+  /** The signed-in user, or undefined for a guest. A token that has ended is a 401. */
+  async optionalUserId(): Promise<string | undefined> {
+    const { bearer } = this;
+    if (bearer === undefined) return undefined;
+    this.userId ??=
+      (await findSessionUserId(this.context.db, bearer)) ?? refuse("The session has ended. Sign in again.");
+    return this.userId;
+  }
+}
+
+export type CallerFor<A extends Access> = Caller &
+  (A extends "user" ? { userId: string; bearer: string } : A extends "partner" ? { partner: Partner } : unknown);
+
+/** Applies the endpoint's access rule. Whose hold it is, and a webhook's signature, are for their services to check. */
+export async function admit(context: Context, endpoint: Endpoint, req: Request): Promise<Caller> {
+  const caller = new Caller(context, req);
+  switch (endpoint.access) {
+    case "user":
+      if (!(await caller.optionalUserId())) refuse("Sign in first.");
+      break;
+    case "hold":
+      if (!caller.holdToken && !(await caller.optionalUserId())) refuse("Send X-Hold-Token, or sign in.");
+      break;
+    case "partner":
+      caller.partner = (await findPartner(context.db, caller.bearer)) ?? refuse("Send a partner key as bearer.");
+      break;
+    case "admin":
+      if (!sameSecret(caller.bearer ?? "", context.settings.adminToken)) refuse("Send the admin token as bearer.");
+      break;
+  }
+  const key = endpoint.idempotent ? req.get("idempotency-key") : undefined;
+  if (key !== undefined)
+    caller.idempotencyKey = validate(idempotencyHeader, { "idempotency-key": key })["idempotency-key"];
+  return caller;
+}
+
+function refuse(detail: string): never {
+  throw new Problem("unauthorized", detail);
+}

@@ -1,0 +1,53 @@
+import type { Endpoint } from "@ttb/core/api/endpoint";
+import express, { type Request, type RequestHandler, type Response } from "express";
+import type { z } from "zod";
+import { Problem } from "@/problem";
+
+const KIB = 1024;
+export const BODY_LIMITS = { json: 64 * KIB, adminJson: 8 * KIB * KIB, upload: 100 * KIB * KIB };
+const MOST_DEPTH = 16;
+const MOST_ERRORS = 20;
+
+/** PostgreSQL stores neither a NUL nor half a surrogate pair. */
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+const anyType = (): boolean => true;
+const readJson = express.json({ type: anyType, limit: BODY_LIMITS.json });
+const readAdminJson = express.json({ type: anyType, limit: BODY_LIMITS.adminJson });
+const readWebhook = express.raw({ type: anyType, limit: BODY_LIMITS.json });
+const readUpload = express.raw({ type: anyType, limit: BODY_LIMITS.upload });
+
+function bodyReader({ access, upload }: Endpoint): RequestHandler {
+  if (upload) return readUpload;
+  if (access === "gateway") return readWebhook;
+  return access === "admin" ? readAdminJson : readJson;
+}
+
+export function readBody(endpoint: Endpoint, req: Request, res: Response): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    bodyReader(endpoint)(req, res, (error?: unknown) => (error ? reject(error) : resolve(req.body)));
+  });
+}
+
+export function validate<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+  checkStorable(input, 0);
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const errors = result.error.issues
+    .slice(0, MOST_ERRORS)
+    .map(({ path, message }) => ({ path: path.join("."), message }));
+  const detail = errors.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join("; ");
+  throw new Problem("invalid_request", detail, { errors });
+}
+
+function checkStorable(value: unknown, depth: number): void {
+  if (typeof value === "string") {
+    if (UNSTORABLE.test(value)) throw new Problem("invalid_request", "Text may not hold a NUL or a broken character.");
+  } else if (typeof value === "object" && value !== null) {
+    if (depth === MOST_DEPTH) throw new Problem("invalid_request", `JSON may nest ${MOST_DEPTH} deep at most.`);
+    for (const key in value) {
+      checkStorable(key, depth);
+      checkStorable((value as Record<string, unknown>)[key], depth + 1);
+    }
+  }
+}

@@ -1,0 +1,57 @@
+import type { Endpoint, EndpointOutput, ValidInput } from "@ttb/core/api/endpoint";
+import type { Request, RequestHandler, Response } from "express";
+import type { Context } from "@/context";
+import { admit, type Caller, type CallerFor } from "./access";
+import { readBody, validate } from "./input";
+import { send } from "./respond";
+
+/** An answer whose status or media type is not the endpoint's usual one. */
+export class Reply {
+  constructor(
+    readonly status: number,
+    /** A Readable is streamed. */
+    readonly body: unknown,
+    readonly type?: string,
+  ) {}
+}
+
+/** A string or Buffer is sent as it is, which lets a hot path assemble its own JSON. */
+type Answer<E extends Endpoint> = Reply | (E["status"] extends 202 | 204 ? void : EndpointOutput<E> | string | Buffer);
+
+type RawBody<E extends Endpoint> = E extends { upload: true } | { access: "gateway" } ? { raw: Buffer } : unknown;
+
+export type Call<E extends Endpoint> = ValidInput<E> & RawBody<E> & { caller: CallerFor<E["access"]> };
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(call: { caller: Caller }): unknown;
+}
+
+/** The handler runs once the endpoint's access rule and schemas have passed. */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+): Route {
+  return { endpoint, handle: handle as Route["handle"] };
+}
+
+export function toRequestHandler(context: Context, { endpoint, handle }: Route): RequestHandler {
+  const takesRaw = endpoint.upload === true || endpoint.access === "gateway";
+  const takesBody = takesRaw || endpoint.body !== undefined;
+
+  return async (req: Request, res: Response) => {
+    // Access comes first, so that a stranger cannot make the server read a large body.
+    const caller = await admit(context, endpoint, req);
+    const body = takesBody ? await readBody(endpoint, req, res) : undefined;
+    const call = {
+      caller,
+      params: endpoint.params && validate(endpoint.params, req.params),
+      query: endpoint.query && validate(endpoint.query, req.query),
+      body: takesRaw ? undefined : endpoint.body && validate(endpoint.body, body),
+      raw: takesRaw ? (body ?? Buffer.alloc(0)) : undefined,
+    };
+    const answer = await handle(call);
+    if (answer instanceof Reply) send(res, answer.status, answer.body, answer.type);
+    else send(res, endpoint.status, answer, endpoint.produces);
+  };
+}

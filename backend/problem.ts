@@ -1,0 +1,27 @@
+import { STATUS_CODES } from "node:http";
+import { PROBLEM_STATUS, type ProblemBody, type ProblemCode } from "@ttb/core/schemas/problem";
+
+export interface ProblemExtras extends Pick<ProblemBody, "errors"> {
+  /** Also sent as the Retry-After header. */
+  retryAfterSeconds?: number;
+  [member: string]: unknown;
+}
+
+/** A refusal that the API answers as an RFC 9457 problem. The code sets the status. */
+export class Problem extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ProblemCode,
+    readonly detail?: string,
+    readonly extras: ProblemExtras = {},
+  ) {
+    super(detail ?? code);
+    this.status = PROBLEM_STATUS[code];
+  }
+
+  toJSON(): ProblemBody {
+    const { status, code, detail } = this;
+    return { type: "about:blank", title: STATUS_CODES[status] ?? code, status, code, detail, ...this.extras };
+  }
+}

@@ -1,0 +1,23 @@
+import type { Endpoint } from "@ttb/core/api/endpoint";
+import { getConfig, getHealth, getLiveness, getMetrics, getOpenApi } from "@ttb/core/api/system";
+import type { Context } from "@/context";
+import type { Metrics } from "@/middleware/metrics";
+import { route, type Route } from "@/middleware/route";
+import { checkReadiness } from "@/services/readiness";
+import { describeApi } from "./openapi";
+
+export function systemRoutes(context: Context, metrics: Metrics, mounted: () => Endpoint[]): Route[] {
+  const { settings, senders } = context;
+  let description: string | undefined;
+  return [
+    route(getHealth, () => checkReadiness(context)),
+    route(getLiveness, () => ({ ok: true as const })),
+    route(getConfig, () => ({
+      demo: settings.demo,
+      cardTokenUrl: settings.gateway.cardTokenUrl,
+      phoneSignIn: senders.phone !== undefined,
+    })),
+    route(getOpenApi, () => (description ??= JSON.stringify(describeApi(mounted(), settings.publicUrl)))),
+    route(getMetrics, () => metrics.registry.metrics()),
+  ];
+}

@@ -1,0 +1,100 @@
+import type { Endpoint } from "@ttb/core/api/endpoint";
+import { createApp, type Additions } from "@/app";
+import type { Context } from "@/context";
+import { openDatabase, type Database } from "@/db/database";
+import { migrate } from "@/db/migrate";
+import { settleInstallation } from "@/db/platform/installation";
+import { exclusively } from "@/db/platform/locks";
+import type { Mode } from "@/db/tables/platform";
+import { bookingJobs } from "@/jobs/booking";
+import { startJobs } from "@/jobs/runner";
+import { upkeepJobs } from "@/jobs/upkeep";
+import { listen } from "@/listener";
+import type { Log } from "@/log";
+import { createGateway } from "@/providers/gateway/gateway";
+import type { Senders } from "@/providers/senders";
+import { createCatalogue } from "@/services/catalogue/catalogue";
+import { createLimits } from "@/services/limits";
+import { seedPlaces } from "@/services/places/seedPlaces";
+import { commonSettings, databaseLocation, type Environment, type Settings } from "@/settings";
+import { localUrl } from "@/utils/addresses";
+import { newToken } from "@/utils/secrets";
+import { UsageError } from "@/utils/usageError";
+
+/** Where the demo and the real service differ. */
+export interface Edition {
+  mode: Mode;
+  /** `secret` is the database's own, so processes that share a database derive the same keys. */
+  credentials(site: { url: string; publicUrl: string; secret: string }): Pick<Settings, "adminToken" | "gateway">;
+  senders(db: Database): Senders;
+  seed?(context: Context): Promise<void>;
+  additions?(context: Context): Promise<Additions>;
+}
+
+export interface RunningServer {
+  /** Where this machine reaches it. */
+  url: string;
+  context: Context;
+  endpoints: Endpoint[];
+  /** Finishes the requests and jobs under way, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(env: Environment, edition: Edition, log: Log): Promise<RunningServer> {
+  const closers: (() => Promise<void>)[] = [];
+  const stop = async (): Promise<void> => {
+    for (const close of closers.splice(0).reverse()) await close();
+  };
+
+  try {
+    const db = await openDatabase(databaseLocation(env));
+    closers.push(() => db.close());
+    const secret = await prepareDatabase(db, edition.mode);
+    const catalogue = await createCatalogue(db, log);
+    closers.push(() => catalogue.close());
+
+    const listener = await listen(env.HOST, env.PORT);
+    closers.push(listener.close);
+    const url = localUrl(env.HOST, listener.port);
+    const common = commonSettings(env, listener.port);
+    const credentials = edition.credentials({ url, publicUrl: common.publicUrl, secret });
+    const settings = { ...common, ...credentials, demo: edition.mode === "demo" };
+    const context: Context = {
+      settings,
+      log,
+      db,
+      catalogue,
+      limits: createLimits(db, settings.rateLimits),
+      senders: edition.senders(db),
+      gateway: createGateway(settings.gateway),
+    };
+
+    await exclusively(db, "seed", async () => {
+      await catalogue.refresh();
+      await seedPlaces(context);
+      await catalogue.refresh();
+      await edition.seed?.(context);
+    });
+    await catalogue.refresh();
+    const { app, endpoints } = createApp(context, (await edition.additions?.(context)) ?? {});
+    listener.open(app);
+    closers.push(startJobs(context, [...bookingJobs, ...upkeepJobs]));
+    return { url, context, endpoints, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+/** Returns the database's own secret. */
+async function prepareDatabase(db: Database, mode: Mode): Promise<string> {
+  await exclusively(db, "migrate", () => migrate(db));
+  const installation = await settleInstallation(db, { mode, secret: newToken() });
+  if (installation.mode !== mode) {
+    throw new UsageError(
+      `This is a ${installation.mode} database, and it cannot become a ${mode} one. ` +
+        "Choose another DATA_DIR or DATABASE_URL.",
+    );
+  }
+  return installation.secret;
+}

@@ -1,0 +1,30 @@
+import type { Contact } from "@ttb/core/schemas/account";
+import { parsePhoneNumberFromString, type CountryCode } from "libphonenumber-js/mobile";
+import { Problem } from "@/problem";
+
+const HOME_COUNTRIES: CountryCode[] = ["MY", "SG", "TH", "ID"];
+
+export interface Destination {
+  channel: "email" | "phone";
+  /** In lower case, or in E.164. */
+  address: string;
+}
+
+export function normaliseContact({ email, phone = "", country }: Contact): Destination {
+  return email
+    ? { channel: "email", address: email.trim().toLowerCase() }
+    : { channel: "phone", address: toE164(phone, country) };
+}
+
+/** A number without its prefix is read in the given country, or else in the one home country where it is a mobile. */
+function toE164(phone: string, country: CountryCode | undefined): string {
+  const readIn = (countries: CountryCode[]): string[] =>
+    countries.flatMap((candidate) => {
+      const parsed = parsePhoneNumberFromString(phone, candidate);
+      return parsed?.isValid() ? [parsed.number] : [];
+    });
+  const [hinted] = readIn(country ? [country] : []);
+  const [only, another] = new Set(hinted ? [hinted] : readIn(HOME_COUNTRIES));
+  if (only && !another) return only;
+  throw new Problem("phone_invalid", "Give a mobile number with its country code, like +60 12 345 6789.");
+}
