@@ -1,7 +1,64 @@
+import type { Route } from "@ttb/core/schemas/operator";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
+import { Button } from "@/components/common/Button";
+import { Checkbox } from "@/components/common/Checkbox";
+import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { OperatorFacts } from "@/components/operators/OperatorFacts";
+import { OperatorRoutes } from "@/components/operators/OperatorRoutes";
+import { useOperator } from "@/hooks/useOperators";
+import { useFormat } from "@/i18n/useFormat";
+import { usePreferences } from "@/stores/preferences";
+import { regionalToday } from "@/utils/time";
 
-export function Operator({ navigation }: ScreenProps<"Operator">): ReactElement {
-  return <Screen title="Operator" onBack={navigation.goBack} />;
+export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactElement {
+  const { operatorId } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useOperator(operatorId);
+  const { preferredOperatorIds, togglePreferredOperator } = usePreferences();
+  const mode = query.data?.mode;
+  const routeless = mode === "car" || mode === "tour" ? mode : null;
+
+  const searchRoute = ({ mode, from, to }: Route): void =>
+    navigation.navigate("Departures", {
+      mode,
+      from: from.id,
+      to: to.id,
+      date: regionalToday(Date.now()),
+      passengers: 1,
+    });
+
+  const searchFromHome = (): void => {
+    navigation.popTo("Tabs", { screen: "Home" });
+  };
+
+  return (
+    <Screen
+      title={query.data ? format.name(query.data) : t("catalogue.operators.one")}
+      subtitle={mode && t(`common.modes.${mode}`)}
+      onBack={navigation.goBack}
+      scroll={routeless !== null}
+      footer={routeless && <Button label={t(`catalogue.operators.find.${routeless}`)} onPress={searchFromHome} />}
+    >
+      <QueryState query={query}>
+        {(operator) => {
+          const about = (
+            <>
+              <Checkbox
+                label={t("catalogue.operators.prefer")}
+                caption={t("catalogue.operators.preferHint")}
+                checked={preferredOperatorIds.includes(operatorId)}
+                onChange={() => togglePreferredOperator(operatorId)}
+              />
+              <OperatorFacts {...operator} />
+            </>
+          );
+          return routeless ? about : <OperatorRoutes routes={operator.routes} header={about} onChoose={searchRoute} />;
+        }}
+      </QueryState>
+    </Screen>
+  );
 }

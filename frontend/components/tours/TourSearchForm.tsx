@@ -1,5 +1,15 @@
+import { TOUR_CUTOFF_HOURS } from "@ttb/core/rules/tour";
+import { MAX_PASSENGERS } from "@ttb/core/schemas/common";
 import type { PlaceMatch } from "@ttb/core/schemas/place";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { DateField } from "@/components/common/DateField";
+import { PickerField } from "@/components/common/PickerField";
+import { Stepper } from "@/components/common/Stepper";
+import { useFormat } from "@/i18n/useFormat";
+import { space } from "@/theme/tokens";
 import type { TourSearch } from "@/utils/searches";
 
 interface Props {
@@ -10,6 +20,46 @@ interface Props {
   onSearch: (search: TourSearch) => void;
 }
 
-export function TourSearchForm(_props: Props): ReactElement | null {
-  return null;
+export function TourSearchForm({ city, today, onPickCity, onSearch }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [date = today, setDate] = useState<string>();
+  const [participants, setParticipants] = useState(1);
+  const past = date < today;
+
+  return (
+    <View style={styles.form}>
+      <PickerField
+        label={t("rentals.tours.city")}
+        icon="location-outline"
+        value={city ? format.name(city) : undefined}
+        placeholder={t("rentals.chooseCity")}
+        onPress={onPickCity}
+      />
+      <DateField
+        label={t("rentals.tours.date")}
+        value={date}
+        min={today}
+        hint={date === today ? t("rentals.tours.cutoff", { hours: TOUR_CUTOFF_HOURS }) : undefined}
+        error={past ? t("rentals.datePast") : undefined}
+        onChange={setDate}
+      />
+      <Stepper
+        label={t("rentals.tours.participants")}
+        icon="people-outline"
+        value={participants}
+        min={1}
+        max={MAX_PASSENGERS}
+        onChange={setParticipants}
+      />
+      <Button
+        label={t("common.search")}
+        icon="search"
+        disabled={!city || past}
+        onPress={() => city && onSearch({ city: city.id, date, participants })}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ form: { gap: space.md } });

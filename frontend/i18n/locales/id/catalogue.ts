@@ -1,3 +1,60 @@
 import type { catalogue as en } from "../en/catalogue";
 
-export const catalogue: typeof en = {};
+export const catalogue: typeof en = {
+  map: {
+    north: "U",
+    metres: "{{distance}} m",
+    kilometres: "{{distance}} km",
+    centre: "Pusat kota",
+  },
+  nearest: {
+    button: "Pakai kota terdekat",
+    denied: "Lokasi dimatikan untuk aplikasi ini. Ketik nama tempat.",
+    failed: "Kami tidak menemukan kota di dekat Anda. Ketik nama tempat.",
+  },
+  from: "Mulai {{price}}",
+  promotions: {
+    title: "Promo",
+    percentOff: "Diskon {{percent}}%",
+    allModes: "Semua pesanan",
+    until: "Hingga {{date}}",
+    howTo: "Masukkan kode saat pembayaran. Satu kode per pesanan.",
+    currency: "Untuk harga dalam {{currency}}",
+    cap: "Diskon hingga {{amount}}",
+    minSpend: "Belanja minimal {{amount}}",
+    tourCap: "Maksimal {{percent}}% untuk tur",
+    perUser_one: "{{count}} kali per akun",
+    perUser_other: "{{count}} kali per akun",
+    limited: "Selama kuota tersedia",
+    copy: "Salin kode {{code}}",
+    copied: "{{code}} disalin",
+    none: "Belum ada promo saat ini",
+    noneMessage: "Anda tetap mendapat poin di setiap pesanan.",
+  },
+  operators: {
+    title: "Operator",
+    one: "Operator",
+    search: "Cari operator",
+    mode: "Jenis transportasi",
+    all: "Semua",
+    count_one: "{{count}} operator",
+    count_other: "{{count}} operator",
+    routeCount_one: "{{count}} rute",
+    routeCount_other: "{{count}} rute",
+    none: "Operator tidak ditemukan",
+    noneMessage: "Periksa ejaan atau coba jenis transportasi lain.",
+    preferred: "Favorit",
+    prefer: "Operator favorit",
+    preferHint: "Diberi bintang di hasil pencarian Anda",
+    searchRoutes: "Cari rute",
+    noRoutes: "Rute tidak ditemukan",
+    find: {
+      car: "Cari mobil",
+      tour: "Cari tur",
+    },
+  },
+  contact: "Kontak",
+  terms: {
+    title: "Pembatalan",
+  },
+};

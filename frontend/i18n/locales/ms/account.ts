@@ -1,3 +1,91 @@
 import type { account as en } from "../en/account";
 
-export const account: typeof en = {};
+export const account: typeof en = {
+  signIn: "Log masuk atau daftar",
+  guestTitle: "Simpan tiket dan kumpul mata",
+  guestMessage: "Log masuk dengan kod yang dihantar ke e-mel atau telefon anda. Tiada kata laluan diperlukan.",
+  signInNeeded: "Log masuk untuk melihatnya",
+  name: {
+    label: "Nama",
+    add: "Tambah nama anda",
+    edit: "Tukar nama anda",
+    invalid: "Masukkan nama sehingga 100 aksara",
+  },
+  settings: "Tetapan",
+  language: "Bahasa",
+  currency: {
+    title: "Paparan mata wang",
+    none: "Mata wang tiket sahaja",
+    about: "Menunjukkan anggaran di sebelah setiap harga. Anda sentiasa membayar dalam mata wang tiket.",
+    ratesOf: "Kadar pada {{date}}",
+    noRates: "Tiada kadar buat masa ini, jadi harga dipaparkan dalam mata wang asal sahaja.",
+    MYR: "Ringgit Malaysia",
+    SGD: "Dolar Singapura",
+    THB: "Baht Thailand",
+    IDR: "Rupiah Indonesia",
+  },
+  points: {
+    title: "Mata ganjaran",
+    count_one: "{{points}} mata",
+    count_other: "{{points}} mata",
+    worth: "Bernilai {{amount}}",
+    history: "Sejarah",
+    rules:
+      "Anda mendapat semula 1% daripada bayaran sebagai mata, dalam mata wang yang dibayar. Mata boleh menampung sehingga separuh harga tempahan.",
+    none: "Belum ada mata",
+    book: "Tempah perjalanan",
+    opening: "Baki permulaan",
+    earn: "Diperoleh",
+    redeem: "Digunakan",
+    returned: "Dikembalikan",
+    reverse: "Ditarik balik selepas pembatalan",
+  },
+  passengers: {
+    title: "Penumpang disimpan",
+    none: "Tiada penumpang disimpan",
+    about: "Simpan teman perjalanan anda dan isi butiran mereka dengan satu ketikan.",
+    add: "Tambah penumpang",
+    edit: "Sunting penumpang",
+    saved: "Penumpang disimpan",
+    remove: "Buang penumpang",
+    removeQuestion: "Buang {{name}}?",
+    removeMessage: "Tiket yang sudah ditempah tidak berubah.",
+    removeConfirm: "Buang",
+    gone: "Penumpang ini tidak lagi disimpan",
+  },
+  discard: {
+    title: "Buang apa yang ditaip?",
+    confirm: "Buang",
+    keep: "Terus menyunting",
+  },
+  feedback: {
+    title: "Maklum balas",
+    label: "Maklum balas anda",
+    about:
+      "Beritahu kami apa yang baik, apa yang tidak dan apa yang kurang. Untuk bantuan perjalanan, hubungi pengendali pada tiket anda.",
+    tooLong: "{{used}}: sila pendekkan",
+    send: "Hantar",
+    sent: "Terima kasih",
+    sentMessage: "Maklum balas anda telah dihantar.",
+  },
+  signOut: {
+    title: "Log keluar",
+    question: "Log keluar?",
+    message: "Tiket dan peringatan anda dipadam daripada peranti ini. Semuanya kembali apabila anda log masuk semula.",
+  },
+  delete: {
+    title: "Padam akaun",
+    question: "Padam akaun anda?",
+    message:
+      "Butiran hubungan, penumpang disimpan dan mata anda dipadam selama-lamanya. Tindakan ini tidak boleh dibatalkan.",
+    confirm: "Padam terus",
+    done: "Akaun anda telah dipadam",
+  },
+  version: "Versi {{version}}",
+  reminders: {
+    channel: "Peringatan perjalanan",
+    trip: "Perjalanan anda bermula dalam {{hours}} jam",
+    car: "Ambil kereta anda dalam {{hours}} jam",
+    tour: "Lawatan anda bermula dalam {{hours}} jam",
+  },
+};

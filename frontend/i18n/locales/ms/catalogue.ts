@@ -1,3 +1,60 @@
 import type { catalogue as en } from "../en/catalogue";
 
-export const catalogue: typeof en = {};
+export const catalogue: typeof en = {
+  map: {
+    north: "U",
+    metres: "{{distance}} m",
+    kilometres: "{{distance}} km",
+    centre: "Pusat bandar",
+  },
+  nearest: {
+    button: "Guna bandar terdekat",
+    denied: "Lokasi dimatikan untuk aplikasi ini. Taip nama tempat.",
+    failed: "Kami tidak menemui bandar berdekatan. Taip nama tempat.",
+  },
+  from: "Dari {{price}}",
+  promotions: {
+    title: "Promosi",
+    percentOff: "Diskaun {{percent}}%",
+    allModes: "Semua tempahan",
+    until: "Hingga {{date}}",
+    howTo: "Masukkan kod semasa pembayaran. Satu kod bagi setiap tempahan.",
+    currency: "Untuk harga dalam {{currency}}",
+    cap: "Diskaun sehingga {{amount}}",
+    minSpend: "Belanja minimum {{amount}}",
+    tourCap: "Maksimum {{percent}}% untuk lawatan",
+    perUser_one: "{{count}} kali bagi setiap akaun",
+    perUser_other: "{{count}} kali bagi setiap akaun",
+    limited: "Selagi kod masih ada",
+    copy: "Salin kod {{code}}",
+    copied: "{{code}} disalin",
+    none: "Tiada promosi buat masa ini",
+    noneMessage: "Anda tetap mendapat mata bagi setiap tempahan.",
+  },
+  operators: {
+    title: "Pengendali",
+    one: "Pengendali",
+    search: "Cari pengendali",
+    mode: "Jenis pengangkutan",
+    all: "Semua",
+    count_one: "{{count}} pengendali",
+    count_other: "{{count}} pengendali",
+    routeCount_one: "{{count}} laluan",
+    routeCount_other: "{{count}} laluan",
+    none: "Tiada pengendali ditemui",
+    noneMessage: "Semak ejaan atau cuba jenis pengangkutan lain.",
+    preferred: "Pilihan",
+    prefer: "Pengendali pilihan",
+    preferHint: "Ditanda bintang dalam hasil carian anda",
+    searchRoutes: "Cari laluan",
+    noRoutes: "Tiada laluan ditemui",
+    find: {
+      car: "Cari kereta",
+      tour: "Cari lawatan",
+    },
+  },
+  contact: "Hubungi",
+  terms: {
+    title: "Pembatalan",
+  },
+};

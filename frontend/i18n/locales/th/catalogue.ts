@@ -1,3 +1,60 @@
 import type { catalogue as en } from "../en/catalogue";
 
-export const catalogue: typeof en = {};
+export const catalogue: typeof en = {
+  map: {
+    north: "น",
+    metres: "{{distance}} ม.",
+    kilometres: "{{distance}} กม.",
+    centre: "ใจกลางเมือง",
+  },
+  nearest: {
+    button: "ใช้เมืองที่ใกล้ที่สุด",
+    denied: "แอปไม่ได้รับอนุญาตให้ใช้ตำแหน่ง โปรดพิมพ์ชื่อสถานที่",
+    failed: "ไม่พบเมืองใกล้คุณ โปรดพิมพ์ชื่อสถานที่",
+  },
+  from: "เริ่มต้น {{price}}",
+  promotions: {
+    title: "โปรโมชัน",
+    percentOff: "ลด {{percent}}%",
+    allModes: "ทุกการจอง",
+    until: "ถึง {{date}}",
+    howTo: "กรอกรหัสตอนชำระเงิน ใช้ได้หนึ่งรหัสต่อการจอง",
+    currency: "สำหรับราคาสกุล {{currency}}",
+    cap: "ลดสูงสุด {{amount}}",
+    minSpend: "ยอดขั้นต่ำ {{amount}}",
+    tourCap: "ทัวร์ลดได้สูงสุด {{percent}}%",
+    perUser_one: "ใช้ได้ {{count}} ครั้งต่อบัญชี",
+    perUser_other: "ใช้ได้ {{count}} ครั้งต่อบัญชี",
+    limited: "จำนวนจำกัด",
+    copy: "คัดลอกรหัส {{code}}",
+    copied: "คัดลอก {{code}} แล้ว",
+    none: "ยังไม่มีโปรโมชันในขณะนี้",
+    noneMessage: "คุณยังได้รับคะแนนจากทุกการจอง",
+  },
+  operators: {
+    title: "ผู้ให้บริการ",
+    one: "ผู้ให้บริการ",
+    search: "ค้นหาผู้ให้บริการ",
+    mode: "ประเภทการเดินทาง",
+    all: "ทั้งหมด",
+    count_one: "ผู้ให้บริการ {{count}} ราย",
+    count_other: "ผู้ให้บริการ {{count}} ราย",
+    routeCount_one: "{{count}} เส้นทาง",
+    routeCount_other: "{{count}} เส้นทาง",
+    none: "ไม่พบผู้ให้บริการ",
+    noneMessage: "ตรวจสอบตัวสะกด หรือลองประเภทการเดินทางอื่น",
+    preferred: "รายโปรด",
+    prefer: "ผู้ให้บริการรายโปรด",
+    preferHint: "แสดงดาวในผลการค้นหา",
+    searchRoutes: "ค้นหาเส้นทาง",
+    noRoutes: "ไม่พบเส้นทาง",
+    find: {
+      car: "ค้นหารถเช่า",
+      tour: "ค้นหาทัวร์",
+    },
+  },
+  contact: "ติดต่อ",
+  terms: {
+    title: "การยกเลิก",
+  },
+};

@@ -1,3 +1,60 @@
 import type { catalogue as en } from "../en/catalogue";
 
-export const catalogue: typeof en = {};
+export const catalogue: typeof en = {
+  map: {
+    north: "北",
+    metres: "{{distance}} 米",
+    kilometres: "{{distance}} 公里",
+    centre: "市中心",
+  },
+  nearest: {
+    button: "使用最近的城市",
+    denied: "未获得定位权限，请直接输入地点。",
+    failed: "找不到附近的城市，请直接输入地点。",
+  },
+  from: "{{price}} 起",
+  promotions: {
+    title: "优惠",
+    percentOff: "减 {{percent}}%",
+    allModes: "所有预订",
+    until: "有效期至 {{date}}",
+    howTo: "结账时输入优惠码，每笔订单限用一个。",
+    currency: "适用于 {{currency}} 票价",
+    cap: "最多减 {{amount}}",
+    minSpend: "最低消费 {{amount}}",
+    tourCap: "旅游行程最多减 {{percent}}%",
+    perUser_one: "每个账户限用 {{count}} 次",
+    perUser_other: "每个账户限用 {{count}} 次",
+    limited: "数量有限，用完即止",
+    copy: "复制优惠码 {{code}}",
+    copied: "已复制 {{code}}",
+    none: "暂无优惠",
+    noneMessage: "每笔订单仍可赚取积分。",
+  },
+  operators: {
+    title: "运营商",
+    one: "运营商",
+    search: "搜索运营商",
+    mode: "交通方式",
+    all: "全部",
+    count_one: "{{count}} 家运营商",
+    count_other: "{{count}} 家运营商",
+    routeCount_one: "{{count}} 条路线",
+    routeCount_other: "{{count}} 条路线",
+    none: "未找到运营商",
+    noneMessage: "请检查名称，或选择其他交通方式。",
+    preferred: "首选",
+    prefer: "首选运营商",
+    preferHint: "在搜索结果中以星标显示",
+    searchRoutes: "搜索路线",
+    noRoutes: "未找到路线",
+    find: {
+      car: "查找租车",
+      tour: "查找旅游行程",
+    },
+  },
+  contact: "联系方式",
+  terms: {
+    title: "取消政策",
+  },
+};

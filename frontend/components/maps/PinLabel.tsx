@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Touchable } from "@/components/common/Touchable";
+import { colors, radius, shadow, size, space } from "@/theme/tokens";
+import type { Box } from "./sketchLayout";
+
+interface Props {
+  title: string;
+  box: Box;
+  muted: boolean;
+  selected: boolean;
+  onPress?: () => void;
+}
+
+export function PinLabel({ title, box, muted, selected, onPress }: Props): ReactElement {
+  const place = { left: box.x, top: box.y, width: box.width, height: box.height };
+  const ink = muted ? "secondary" : "text";
+  const pill = (
+    <View style={[styles.pill, muted && styles.muted, selected && styles.selected]}>
+      <AppText variant="caption" color={selected ? "onPill" : ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+    </View>
+  );
+  if (!onPress) return <View style={[styles.spot, place]}>{pill}</View>;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={selected}
+      hitSlop={(size.touch - box.height) / 2}
+      style={[styles.spot, place]}
+      onPress={onPress}
+    >
+      {pill}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  spot: { position: "absolute", alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  pill: {
+    maxWidth: "100%",
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.background,
+    boxShadow: shadow.card,
+  },
+  muted: { paddingVertical: 0, paddingHorizontal: space.xs, backgroundColor: colors.backdrop, boxShadow: "none" },
+  selected: { backgroundColor: colors.pill },
+});

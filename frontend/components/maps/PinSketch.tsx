@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, G, Line, Path } from "react-native-svg";
+import { AppText } from "@/components/common/AppText";
+import { Icon } from "@/components/common/Icon";
+import { colors, radius, space } from "@/theme/tokens";
+import { PinLabel } from "./PinLabel";
+import { MAP_HEIGHT, type PinMapProps } from "./pins";
+import { laySketch, type PlacedPin } from "./sketchLayout";
+
+function Dot({ x, y, label, muted }: PlacedPin & { muted: boolean }): ReactElement {
+  const color = muted ? colors.secondary : colors.accent;
+  return (
+    <G>
+      {label && <Line x1={x} y1={y} x2={label.x + label.width / 2} y2={label.y + label.height / 2} stroke={color} />}
+      {!muted && <Circle cx={x} cy={y} r={13} fill={color} opacity={0.15} />}
+      <Circle cx={x} cy={y} r={muted ? 5 : 7} fill={color} stroke={colors.background} strokeWidth={2} />
+    </G>
+  );
+}
+
+/** The pins to scale on a grid, for where there are no map tiles. */
+export function PinSketch({
+  label,
+  pins,
+  landmark,
+  selectedId,
+  onSelect,
+  height = MAP_HEIGHT,
+}: PinMapProps): ReactElement {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const sketch = width > 0 ? laySketch(landmark ? [...pins, landmark] : pins, { width, height }) : null;
+  const cell = (sketch?.scale.length ?? 0) / 2;
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.frame, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {sketch && (
+        <>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Svg width={width} height={height}>
+              <Path d={gridLines(width, height, cell)} stroke={colors.cardBorder} />
+              {sketch.pins.map((placed) => (
+                <Dot key={placed.pin.id} {...placed} muted={placed.pin === landmark} />
+              ))}
+            </Svg>
+            <View style={styles.compass}>
+              <Icon name="caret-up" size={14} />
+              <AppText variant="caption" color="icon">
+                {t("catalogue.map.north")}
+              </AppText>
+            </View>
+            <View style={[styles.scale, { width: sketch.scale.length }]}>
+              <AppText variant="caption" color="icon" style={styles.distance}>
+                {sketch.scale.kilometres < 1
+                  ? t("catalogue.map.metres", { distance: Math.round(sketch.scale.kilometres * 1000) })
+                  : t("catalogue.map.kilometres", { distance: sketch.scale.kilometres })}
+              </AppText>
+            </View>
+          </View>
+          {sketch.pins.map(
+            ({ pin, label: box }) =>
+              box && (
+                <PinLabel
+                  key={pin.id}
+                  title={pin.title}
+                  box={box}
+                  muted={pin === landmark}
+                  selected={pin.id === selectedId}
+                  onPress={onSelect && pin !== landmark ? () => onSelect(pin.id) : undefined}
+                />
+              ),
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+function gridLines(width: number, height: number, cell: number): string {
+  const steps = (length: number): number[] =>
+    Array.from({ length: Math.ceil(length / cell) }, (_, index) => space.sm + index * cell);
+  return [
+    ...steps(width).map((x) => `M${x} 0V${height}`),
+    ...steps(height).map((y) => `M0 ${height - y}H${width}`),
+  ].join("");
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", borderRadius: radius.card, backgroundColor: colors.backdrop },
+  compass: { position: "absolute", top: space.xs, right: space.sm, alignItems: "center" },
+  scale: {
+    position: "absolute",
+    left: space.sm,
+    bottom: space.sm,
+    height: 6,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.icon,
+  },
+  distance: { position: "absolute", bottom: 6, left: 0, width: 80 },
+});

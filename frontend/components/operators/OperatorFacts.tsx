@@ -1,0 +1,19 @@
+import type { Operator } from "@ttb/core/schemas/operator";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ListRow } from "@/components/common/ListRow";
+import { useFormat } from "@/i18n/useFormat";
+
+type Props = Pick<Operator, "cancelPolicy" | "cancelCutoffHours" | "contact">;
+
+export function OperatorFacts({ contact, ...terms }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View>
+      <ListRow icon="arrow-undo-outline" title={format.terms(terms)} caption={t("catalogue.terms.title")} />
+      {contact ? <ListRow icon="call-outline" title={contact} caption={t("catalogue.contact")} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Mode } from "@ttb/core/schemas/common";
+import type { PlaceMatch } from "@ttb/core/schemas/place";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { ListRow } from "@/components/common/ListRow";
+import { useNearestCity } from "@/hooks/useNearestCity";
+import { colors } from "@/theme/tokens";
+
+interface Props {
+  mode: Mode;
+  onFound: (place: PlaceMatch) => void;
+}
+
+export function NearestCityButton({ mode, onFound }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { find, finding, fault } = useNearestCity(mode, onFound);
+  return (
+    <ListRow
+      icon="navigate-outline"
+      title={t("catalogue.nearest.button")}
+      caption={fault ? t(`catalogue.nearest.${fault}`) : undefined}
+      aria-live="polite"
+      aria-busy={finding}
+      right={finding ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
+      onPress={find}
+    />
+  );
+}
