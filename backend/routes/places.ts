@@ -1,6 +1,12 @@
+import { getNearestCity, getPlace, searchPlaces } from "@ttb/core/api/catalogue";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { describePlace, findPlaces, nearestCity } from "@/services/catalogue/places";
 
-export function placeRoutes(_context: Context): Route[] {
-  return [];
+export function placeRoutes({ catalogue }: Context): Route[] {
+  return [
+    route(searchPlaces, ({ query }) => findPlaces(catalogue.current, query)),
+    route(getNearestCity, ({ query }) => ({ place: nearestCity(catalogue.current, query, query.mode) })),
+    route(getPlace, ({ params }) => describePlace(catalogue.current, params.id)),
+  ];
 }

@@ -1,6 +1,15 @@
+import { getSeats, getTrip, listDayFares, searchTrips } from "@ttb/core/api/catalogue";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { listLowestFares } from "@/services/catalogue/otherDays";
+import { readSeatMap } from "@/services/catalogue/seatMap";
+import { describeTrip, findTrips } from "@/services/catalogue/trips";
 
-export function tripRoutes(_context: Context): Route[] {
-  return [];
+export function tripRoutes(context: Context): Route[] {
+  return [
+    route(searchTrips, ({ query }) => findTrips(context, query)),
+    route(getSeats, ({ params }) => readSeatMap(context, params.id)),
+    route(getTrip, ({ params }) => describeTrip(context, params.id)),
+    route(listDayFares, async ({ query }) => ({ days: await listLowestFares(context, query) })),
+  ];
 }

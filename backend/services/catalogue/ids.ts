@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import { dateOfDay, dayNumberOf } from "@ttb/core/rules/time";
 import type { Mode } from "@ttb/core/schemas/common";
+import { memoise } from "@/utils/memoise";
 import { foldName } from "./foldName";
 
 /** Six bits a character, safe in a URL path. */
@@ -23,9 +24,7 @@ export function runIdOf(serviceId: string, day: number): string {
   return serviceId + runSuffixOf(day);
 }
 
-export function runSuffixOf(day: number): string {
-  return `.${dateOfDay(day).replaceAll("-", "")}`;
-}
+const runSuffixOf = memoise((day) => `.${dateOfDay(day).replaceAll("-", "")}`);
 
 export function parseRunId(runId: string): { serviceId: string; day: number } | undefined {
   const match = /^([\w-]+)\.(\d{4})(\d\d)(\d\d)$/.exec(runId);

@@ -1,57 +1,87 @@
 import { tzOffset } from "@date-fns/tz";
 import { dateOfDay, DAY_MS, dayNumberOf, HOUR_MS, MINUTE_MS, withOffset } from "@ttb/core/rules/time";
+import { entryOf } from "@/utils/entryOf";
+import { memoise } from "@/utils/memoise";
 
-/** About eleven years. Callers choose the dates, so the cache needs a bound. */
-const MOST_CACHED_DAYS = 4000;
-const offsetsByZone = new Map<string, Map<number, number>>();
+const dateOf = memoise(dateOfDay);
+/** Like T22:30:00+08:00, by offset and then by the clock's milliseconds since midnight. */
+const timesOfDay = memoise((offset) => memoise((clock) => withOffset(clock - offset * MINUTE_MS, offset).slice(10)));
 
-/** Minutes ahead of UTC. Asking Intl is slow, so it is asked once per day of a zone, unless the clocks change that day. */
-export function offsetAt(timeZone: string, instant: number): number {
-  let offsets = offsetsByZone.get(timeZone);
-  if (!offsets || offsets.size > MOST_CACHED_DAYS) offsetsByZone.set(timeZone, (offsets = new Map<number, number>()));
-  const day = Math.floor(instant / DAY_MS);
-  let offset = offsets.get(day);
-  if (offset === undefined) {
-    offset = tzOffset(timeZone, new Date(day * DAY_MS));
-    if (offset !== tzOffset(timeZone, new Date((day + 1) * DAY_MS))) return tzOffset(timeZone, new Date(instant));
-    offsets.set(day, offset);
+/** A time zone. A search asks it several things for each trip, and Intl and Date are slow, so it remembers. */
+export class Clock {
+  constructor(private readonly timeZone: string) {}
+
+  /** Noon less twelve hours, as GTFS counts it: midnight, except on a day when the clocks change. */
+  readonly serviceDayStart = memoise((day) => this.instantOf(day * DAY_MS + 12 * HOUR_MS) - 12 * HOUR_MS);
+
+  readonly midnight = memoise((day) => this.instantOf(day * DAY_MS));
+
+  /** Null for a UTC day in which the offset changes. */
+  private readonly steadyOffset = memoise((day) => {
+    const offset = tzOffset(this.timeZone, new Date(day * DAY_MS));
+    return offset === tzOffset(this.timeZone, new Date((day + 1) * DAY_MS)) ? offset : null;
+  });
+
+  /** Minutes ahead of UTC. */
+  offsetAt(instant: number): number {
+    return this.steadyOffset(Math.floor(instant / DAY_MS)) ?? tzOffset(this.timeZone, new Date(instant));
   }
-  return offset;
+
+  /** The calendar day, in days since 1970. */
+  dayAt(instant: number): number {
+    return Math.floor((instant + this.offsetAt(instant) * MINUTE_MS) / DAY_MS);
+  }
+
+  /** Like 2027-03-08T22:30:00+08:00. */
+  timeAt(instant: number): string {
+    const offset = this.offsetAt(instant);
+    const reading = instant + offset * MINUTE_MS;
+    const day = Math.floor(reading / DAY_MS);
+    return dateOf(day) + timesOfDay(offset)(reading - day * DAY_MS);
+  }
+
+  /** When the clock shows `reading`, taken as UTC. A repeated time is the first, and a skipped one moves forward. */
+  instantOf(reading: number): number {
+    const [before, after] = [this.offsetAt(reading - DAY_MS), this.offsetAt(reading + DAY_MS)];
+    const early = reading - before * MINUTE_MS;
+    if (before === after || this.offsetAt(early) === before) return early;
+    const late = reading - after * MINUTE_MS;
+    return this.offsetAt(late) === after ? late : early;
+  }
 }
 
-/** An instant on a zone's clock, like 2027-03-08T22:30:00+08:00. */
+const clocks = new Map<string, Clock>();
+const newClock = (timeZone: string): Clock => new Clock(timeZone);
+
+export function clockOf(timeZone: string): Clock {
+  return entryOf(clocks, timeZone, newClock);
+}
+
+export function offsetAt(timeZone: string, instant: number): number {
+  return clockOf(timeZone).offsetAt(instant);
+}
+
 export function timeIn(timeZone: string, instant: number): string {
-  return withOffset(instant, offsetAt(timeZone, instant));
+  return clockOf(timeZone).timeAt(instant);
 }
 
-/** The calendar day of an instant in a zone, in days since 1970. */
 export function dayIn(timeZone: string, instant: number): number {
-  return Math.floor((instant + offsetAt(timeZone, instant) * MINUTE_MS) / DAY_MS);
+  return clockOf(timeZone).dayAt(instant);
 }
 
 export function todayIn(timeZone: string, now: number = Date.now()): string {
-  return dateOfDay(dayIn(timeZone, now));
+  return dateOf(dayIn(timeZone, now));
 }
 
-/** The instant of a local time like 2027-03-08T10:00. A repeated time is the first; a skipped one moves forward. */
+/** The instant of a local time like 2027-03-08T10:00. */
 export function instantOf(timeZone: string, localDateTime: string): number {
-  return instantOfClock(timeZone, Date.parse(`${localDateTime}Z`));
+  return clockOf(timeZone).instantOf(Date.parse(`${localDateTime}Z`));
 }
 
-/** Noon less twelve hours, as GTFS counts it: midnight, except on a day when the clocks change. */
 export function serviceDayStart(timeZone: string, day: number | string): number {
-  const dayNumber = typeof day === "string" ? dayNumberOf(day) : day;
-  return instantOfClock(timeZone, dayNumber * DAY_MS + 12 * HOUR_MS) - 12 * HOUR_MS;
+  return clockOf(timeZone).serviceDayStart(typeof day === "string" ? dayNumberOf(day) : day);
 }
 
 export function isTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
-}
-
-function instantOfClock(timeZone: string, clock: number): number {
-  const [before, after] = [offsetAt(timeZone, clock - DAY_MS), offsetAt(timeZone, clock + DAY_MS)];
-  const early = clock - before * MINUTE_MS;
-  if (before === after || offsetAt(timeZone, early) === before) return early;
-  const late = clock - after * MINUTE_MS;
-  return offsetAt(timeZone, late) === after ? late : early;
+  return clocks.has(timeZone) || !Number.isNaN(tzOffset(timeZone, new Date(0)));
 }

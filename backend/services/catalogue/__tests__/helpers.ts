@@ -1,0 +1,27 @@
+import { searchTrips, type TripQuery } from "@ttb/core/api/catalogue";
+import { dayNumberOf, shiftDate } from "@ttb/core/rules/time";
+import { expect } from "vitest";
+import type { TestServer } from "@/__tests__/support/server";
+import { applyTimetable } from "../applyTimetable";
+import type { Service, Timetable } from "../timetable";
+import { todayIn } from "../zones";
+import { testTimetable, ZONE } from "./buildTimetable";
+
+export const inDays = (days: number) => shiftDate(todayIn(ZONE), days);
+
+/** Two to eight days from today. */
+export const NEXT_MONDAY = inDays(2 + ((7 - ((dayNumberOf(inDays(2)) + 3) % 7)) % 7));
+
+export async function publish(server: TestServer, services: Service[], extra?: Partial<Timetable>) {
+  const result = await applyTimetable(server.context, testTimetable(services, extra));
+  expect(result.errors).toEqual([]);
+  return result;
+}
+
+export function search(server: TestServer, from: string, to: string, query: Partial<TripQuery> = {}) {
+  return server.api.call(searchTrips, { query: { mode: "bus", from, to, date: inDays(3), ...query } });
+}
+
+export async function tripsBetween(...query: Parameters<typeof search>) {
+  return (await search(...query)).trips;
+}

@@ -1,0 +1,135 @@
+import type { TripMode } from "@ttb/core/schemas/common";
+import type { Operator } from "@ttb/core/schemas/operator";
+import { entryOf } from "@/utils/entryOf";
+import { inBatches } from "@/utils/inBatches";
+import type { Days } from "./days";
+import type { LoadedPattern, Parts } from "./parts";
+import type { PlaceDirectory } from "./placeDirectory";
+import type { StoredService } from "./stored";
+import type { CataloguePlace, Fare } from "./timetable";
+
+export interface LoadedService extends StoredService {
+  operator: Operator;
+  workings: Working[];
+}
+
+/** One schedule of a service. */
+export interface Working {
+  service: LoadedService;
+  pattern: LoadedPattern;
+  start: number;
+  days: Days;
+}
+
+/** One fare of a pattern, and every working on which it is sold. */
+export interface Sale {
+  link: Link;
+  pattern: LoadedPattern;
+  fare: Required<Fare>;
+  workings: readonly Working[];
+}
+
+/** Everything sold from one stop straight to another, in one mode. */
+export interface Link {
+  from: CataloguePlace;
+  to: CataloguePlace;
+  sales: Sale[];
+  quickestMs: number;
+}
+
+export interface ModeNetwork {
+  /** By boarding stop, then alighting stop. */
+  leaving: Map<CataloguePlace, Map<CataloguePlace, Link>>;
+  arriving: Map<CataloguePlace, Link[]>;
+  /** Stops at which some vehicle waits for border checks. */
+  checkpoints: Set<CataloguePlace>;
+}
+
+/** The timetable as a graph of stops, so that a search touches only what it returns. */
+export interface Network {
+  services: ReadonlyMap<string, LoadedService>;
+  byOperator: ReadonlyMap<string, readonly LoadedService[]>;
+  modes: Record<TripMode, ModeNetwork>;
+}
+
+export async function buildNetwork(
+  stored: Iterable<StoredService>,
+  parts: Parts,
+  places: PlaceDirectory,
+  operators: ReadonlyMap<string, Operator>,
+): Promise<Network> {
+  const services = new Map<string, LoadedService>();
+  const byOperator = new Map<string, LoadedService[]>();
+  const byPattern = new Map<LoadedPattern, Working[]>();
+  for await (const batch of inBatches(stored, 5000)) {
+    for (const record of batch) {
+      const service = loadService(record, parts, operators.get(record.operatorId)!);
+      services.set(service.id, service);
+      entryOf(byOperator, service.operatorId, () => []).push(service);
+      for (const working of service.workings) entryOf(byPattern, working.pattern, () => []).push(working);
+    }
+  }
+
+  const emptyMode = (): ModeNetwork => ({ leaving: new Map(), arriving: new Map(), checkpoints: new Set() });
+  const modes = { bus: emptyMode(), train: emptyMode(), ferry: emptyMode() };
+  for await (const batch of inBatches(byPattern)) {
+    for (const [pattern, workings] of batch) addPattern(modes[pattern.mode], pattern, workings, places);
+  }
+  return { services, byOperator, modes };
+}
+
+export function linksBetween(
+  network: ModeNetwork,
+  origins: readonly CataloguePlace[],
+  destinations: readonly CataloguePlace[],
+): Link[] {
+  const links: Link[] = [];
+  for (const origin of origins) {
+    const leaving = network.leaving.get(origin);
+    for (const destination of leaving ? destinations : []) {
+      const link = leaving?.get(destination);
+      if (link) links.push(link);
+    }
+  }
+  return links;
+}
+
+/** A service follows the first of its schedules whose calendar has the day. */
+export function workingOn(service: LoadedService, day: number): Working | undefined {
+  for (const working of service.workings) if (working.days.has(day)) return working;
+  return undefined;
+}
+
+function loadService(record: StoredService, parts: Parts, operator: Operator): LoadedService {
+  const { id, number, source, schedules } = record;
+  const service: LoadedService = { id, operatorId: operator.id, number, source, schedules, operator, workings: [] };
+  service.workings = schedules.map(([patternId, start, calendarId]) => ({
+    service,
+    pattern: parts.patterns.get(patternId)!,
+    start,
+    days: parts.calendars.get(calendarId)!,
+  }));
+  return service;
+}
+
+function addPattern(network: ModeNetwork, pattern: LoadedPattern, workings: Working[], places: PlaceDirectory): void {
+  const stops = pattern.stops.map((stop) => places.require(stop.placeId));
+  pattern.stops.forEach((stop, index) => {
+    if (stop.border?.where === "stop") network.checkpoints.add(stops[index]!);
+  });
+  for (const fare of pattern.fares) {
+    const link = linkOf(network, stops[fare.from]!, stops[fare.to]!);
+    const duration = (pattern.stops[fare.to]!.arrive - pattern.stops[fare.from]!.depart) * 1000;
+    link.quickestMs = Math.min(link.quickestMs, duration);
+    link.sales.push({ link, pattern, fare, workings });
+  }
+}
+
+function linkOf(network: ModeNetwork, from: CataloguePlace, to: CataloguePlace): Link {
+  const leaving = entryOf(network.leaving, from, () => new Map<CataloguePlace, Link>());
+  return entryOf(leaving, to, () => {
+    const link = { from, to, sales: [], quickestMs: Infinity };
+    entryOf(network.arriving, to, () => []).push(link);
+    return link;
+  });
+}
