@@ -15,6 +15,7 @@ import { navigationRef } from "./navigationRef";
 import { bookingRoutes } from "./routes/booking";
 import { browseRoutes } from "./routes/browse";
 import { tripRoutes } from "./routes/trips";
+import { ScreenGuard } from "./ScreenGuard";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createStackNavigator<AppParams>();
@@ -56,7 +57,10 @@ export function AppNavigator(): ReactElement {
         documentTitle={{ formatter: () => appName }}
       >
         {/* Without flex, a card grows with its content in a browser and nothing scrolls. */}
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+          screenLayout={({ children, navigation }) => <ScreenGuard onLeave={navigation.goBack}>{children}</ScreenGuard>}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {routes.map(([name, { component, options }]) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />

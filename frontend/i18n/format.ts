@@ -8,7 +8,7 @@ import { ms } from "date-fns/locale/ms";
 import { th } from "date-fns/locale/th";
 import { zhCN } from "date-fns/locale/zh-CN";
 import type { TFunction } from "i18next";
-import { formatMoney } from "@/utils/money";
+import { formatMoney, formatNumber } from "@/utils/money";
 import { asCalendarDay, clockOf } from "@/utils/time";
 
 const DATE_LOCALES = { en: enGB, zh: zhCN, ms, th, id };
@@ -18,6 +18,7 @@ const NIGHT_ENDS = "05:00";
 export interface Format {
   language: Language;
   money: (minor: number, currency: Currency) => string;
+  number: (value: number) => string;
   /** Mon 8 Mar */
   day: (at: string) => string;
   /** 8 Mar 2027 */
@@ -34,6 +35,9 @@ export interface Format {
   operator: (item: { operatorName: string; operatorNames: Names }) => string;
   /** A note in this language, or else in English. */
   text: (translations: Names) => string;
+  country: (code: string) => string;
+  /** "Clocks go back 1 h" */
+  clockChange: (minutes: number) => string;
   fareClass: (fareClass: string) => string;
   amenity: (amenity: string) => string;
   /** "Full refund until 24 h before" */
@@ -45,6 +49,11 @@ export function createFormat(language: Language, t: TFunction): Format {
     format(asCalendarDay(at), pattern, { locale: DATE_LOCALES[language] });
   const day = (at: string): string => calendar(at, t("common.dayPattern"));
   const weekday = (at: string): string => calendar(at, t("common.weekdayPattern"));
+  const duration = (total: number): string => {
+    const parts = { hours: Math.floor(total / 60), minutes: Math.round(total % 60) };
+    if (parts.hours === 0) return t("common.minutes", parts);
+    return t(parts.minutes === 0 ? "common.hours" : "common.hoursMinutes", parts);
+  };
   // Operators write their own classes and amenities, so only the usual ones have a translation.
   const known = (group: "classes" | "amenities", text: string): string =>
     t(`trip.${group}.${text.toLowerCase().replace(/\W/g, "_")}`, { defaultValue: "" }) || text;
@@ -52,20 +61,20 @@ export function createFormat(language: Language, t: TFunction): Format {
   return {
     language,
     money: (minor, currency) => formatMoney(minor, currency, language),
+    number: (value) => formatNumber(value, language),
     day,
     date: (at) => calendar(at, t("common.datePattern")),
     time: clockOf,
     dayTime: (at) => `${day(at)}, ${clockOf(at)}`,
-    duration: (total) => {
-      const parts = { hours: Math.floor(total / 60), minutes: Math.round(total % 60) };
-      if (parts.hours === 0) return t("common.minutes", parts);
-      return t(parts.minutes === 0 ? "common.hours" : "common.hoursMinutes", parts);
-    },
+    duration,
     night: (at) =>
       clockOf(at) < NIGHT_ENDS ? t("common.nightOf", { before: weekday(shiftDate(at, -1)), after: weekday(at) }) : null,
     name: ({ name, names }) => names[language] ?? name,
     operator: ({ operatorName, operatorNames }) => operatorNames[language] ?? operatorName,
     text: (translations) => translations[language] ?? translations.en ?? "",
+    country: (code) => t(`trip.countries.${code}`, { defaultValue: code }),
+    clockChange: (minutes) =>
+      t(minutes < 0 ? "trip.clockBack" : "trip.clockForward", { duration: duration(Math.abs(minutes)) }),
     fareClass: (fareClass) => known("classes", fareClass),
     amenity: (amenity) => known("amenities", amenity),
     terms: ({ cancelPolicy, cancelCutoffHours: hours }) => {

@@ -13,3 +13,13 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
   }
   return [...groups.values()];
 }
+
+/** Puts an item first, in place of any with the same key, and keeps at most `limit`. */
+export function withLatest<Item>(
+  items: readonly Item[],
+  item: Item,
+  keyOf: (item: Item) => string,
+  limit: number,
+): Item[] {
+  return [item, ...items.filter((other) => keyOf(other) !== keyOf(item))].slice(0, limit);
+}

@@ -8,12 +8,15 @@ export interface Money {
 
 export const CURRENCY_SYMBOLS: Record<Currency, string> = { MYR: "RM", SGD: "S$", THB: "฿", IDR: "Rp" };
 
-export function formatMoney(minor: number, currency: Currency, language: Language): string {
-  const decimals = currency === "IDR" ? 0 : 2;
-  const figure = (Math.abs(minor) / 100).toLocaleString(language === "id" ? "id-ID" : "en-US", {
+export function formatNumber(value: number, language: Language, decimals = 0): string {
+  return value.toLocaleString(language === "id" ? "id-ID" : "en-US", {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   });
+}
+
+export function formatMoney(minor: number, currency: Currency, language: Language): string {
+  const figure = formatNumber(Math.abs(minor) / 100, language, currency === "IDR" ? 0 : 2);
   return `${minor < 0 ? "−" : ""}${CURRENCY_SYMBOLS[currency]}${figure}`;
 }
 

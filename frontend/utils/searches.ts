@@ -1,4 +1,9 @@
+import type { TripQuery } from "@ttb/core/api/catalogue";
+import { isSamePlace } from "@ttb/core/rules/places";
+import { shiftDate } from "@ttb/core/rules/time";
 import type { TripMode } from "@ttb/core/schemas/common";
+import type { Place, PlaceName } from "@ttb/core/schemas/place";
+import { dateOf, daysBetween } from "./time";
 
 /** Places are ids; dates and times are on the place's own clock. */
 export type TripSearch = {
@@ -15,3 +20,65 @@ export type CarSearch = { city: string; pickupAt: string; returnAt: string; driv
 export type TourSearch = { city: string; date: string; participants: number };
 
 export type PlaceField = "from" | "to" | "city";
+
+/** A search of any mode, with the places that name it. */
+export type Search = { places: PlaceName[] } & (
+  { mode: TripMode; params: TripSearch } | { mode: "car"; params: CarSearch } | { mode: "tour"; params: TourSearch }
+);
+
+export interface TripForm {
+  from?: Place;
+  to?: Place;
+  date: string;
+  returnDate?: string;
+  passengers: number;
+}
+
+export interface TripFormFaults {
+  to?: "samePlace";
+  date?: "datePast";
+  returnDate?: "returnTooEarly";
+}
+
+export function tripFormFaults({ from, to, date, returnDate }: TripForm, today: string): TripFormFaults {
+  return {
+    ...(from && to && isSamePlace(from, to) && { to: "samePlace" }),
+    ...(date < today && { date: "datePast" }),
+    ...(returnDate && returnDate < date && { returnDate: "returnTooEarly" }),
+  };
+}
+
+/** Moves a search whose date has passed up to today, and keeps the length of the stay. */
+export function broughtUpToDate(search: Search, today: string): Search {
+  if (search.mode === "car") {
+    const { pickupAt, returnAt } = search.params;
+    // Today's pickup time may have passed already, so an old rental starts tomorrow.
+    const late = daysBetween(pickupAt, today);
+    const moved = (at: string): string => (late > 0 ? shiftDate(at, late + 1) + at.slice(10) : at);
+    return { ...search, params: { ...search.params, pickupAt: moved(pickupAt), returnAt: moved(returnAt) } };
+  }
+  const late = daysBetween(search.params.date, today);
+  if (late <= 0) return search;
+  if (search.mode === "tour") return { ...search, params: { ...search.params, date: today } };
+  const { returnDate } = search.params;
+  return {
+    ...search,
+    params: { ...search.params, date: today, returnDate: returnDate && shiftDate(returnDate, late) },
+  };
+}
+
+/** Searches of the same places by the same mode count as one. */
+export const searchKey = ({ mode, places }: Search): string => [mode, ...places.map((place) => place.id)].join(" ");
+
+/** What to ask for the way out or, given when that arrives, for the way back. */
+export function legQuery({ mode, from, to, date, returnDate, passengers }: TripSearch, arrivalAt?: string): TripQuery {
+  if (!arrivalAt) return { mode, from, to, date, passengers };
+  const arrivalDate = dateOf(arrivalAt);
+  return {
+    mode,
+    from: to,
+    to: from,
+    date: returnDate && returnDate > arrivalDate ? returnDate : arrivalDate,
+    passengers,
+  };
+}

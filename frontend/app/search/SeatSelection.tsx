@@ -1,7 +1,106 @@
+import type { Trip } from "@ttb/core/schemas/trip";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
+import { ActionBar } from "@/components/common/ActionBar";
+import { AppText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
+import { PriceList } from "@/components/common/PriceList";
+import { OfflineBanner, QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { LegSummary } from "@/components/seats/LegSummary";
+import { SeatPicker } from "@/components/seats/SeatPicker";
+import { useHoldSelection } from "@/hooks/useHoldSelection";
+import { useOnline } from "@/hooks/useOnline";
+import { useSeatPicks } from "@/hooks/useSeatPicks";
+import { useSelection } from "@/stores/selection";
+import { firstUnfinishedStep, seatedLegs, totalOf } from "@/utils/selection";
 
-export function SeatSelection({ navigation }: ScreenProps<"SeatSelection">): ReactElement {
-  return <Screen title="SeatSelection" onBack={navigation.goBack} />;
+type Props = ScreenProps<"SeatSelection">;
+
+function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactElement {
+  const { step } = route.params;
+  const { t } = useTranslation();
+  const online = useOnline();
+  const selection = useSelection();
+  const { hold, holding } = useHoldSelection();
+  const { map, picks, toggle, setPicks } = useSeatPicks(trip.id, holding);
+  const { passengers } = selection;
+  const steps = seatedLegs(selection).length;
+  const last = step === steps - 1;
+
+  const returnToUnfinished = (): boolean => {
+    const unfinished = firstUnfinishedStep(useSelection.getState());
+    if (unfinished >= 0 && unfinished < step) navigation.pop(step - unfinished);
+    return unfinished >= 0;
+  };
+
+  const proceed = async (): Promise<void> => {
+    if (!last) return navigation.push("SeatSelection", { step: step + 1 });
+    if (returnToUnfinished()) return;
+    const outcome = await hold();
+    if (outcome === "held") navigation.navigate("Passengers");
+    if (outcome === "seatsLost") returnToUnfinished();
+    if (outcome === "tripLost") navigation.pop(step + 1);
+  };
+
+  const summary = (
+    <>
+      <PriceList amounts={totalOf(selection)} align="flex-start" />
+      <AppText variant="caption" color="secondary" aria-live="polite">
+        {picks.length === passengers
+          ? picks.join(", ")
+          : t("seats.picked", { picked: picks.length, count: passengers })}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t("seats.title", { count: passengers })}
+      subtitle={steps > 1 ? t("seats.step", { step: step + 1, steps }) : undefined}
+      onBack={navigation.goBack}
+      top={online || !map.data ? <LegSummary trip={trip} /> : <OfflineBanner />}
+      scroll={false}
+      footer={
+        <ActionBar summary={summary}>
+          <Button
+            label={t(last ? "common.continue" : "seats.nextTrip")}
+            disabled={picks.length !== passengers}
+            loading={holding}
+            onPress={proceed}
+          />
+        </ActionBar>
+      }
+    >
+      <QueryState query={map}>
+        {(seatMap) => (
+          <SeatPicker
+            mode={trip.mode}
+            map={seatMap}
+            passengers={passengers}
+            picks={picks}
+            onToggle={toggle}
+            onPickAll={setPicks}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+export function SeatSelection(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const trip = useSelection((selection) => seatedLegs(selection)[props.route.params.step]);
+  if (trip) return <SeatStep key={trip.id} {...props} trip={trip} />;
+
+  // Only a link can lead here with nothing chosen.
+  return (
+    <Screen title={t("seats.title", { count: 1 })} onBack={props.navigation.goBack}>
+      <EmptyState icon="ticket-outline" title={t("seats.nothingChosen")}>
+        <Button label={t("common.search")} onPress={() => props.navigation.popToTop()} />
+      </EmptyState>
+    </Screen>
+  );
 }

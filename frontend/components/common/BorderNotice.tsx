@@ -17,7 +17,6 @@ interface Props {
 export function BorderNotice({ stop, border, passingThrough }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const country = (code: string): string => t(`trip.countries.${code}`, { defaultValue: code });
   const atStop = border.where === "stop";
   const place = border.checkpoint ?? (atStop ? format.name(stop.place) : null);
   const wait = atStop && passingThrough ? minutesBetween(stop.arriveAt, stop.departAt) : 0;
@@ -30,7 +29,7 @@ export function BorderNotice({ stop, border, passingThrough }: Props): ReactElem
   return (
     <View style={styles.notice}>
       <AppText variant="row" weight="semibold" color="warning">
-        {t("trip.border.title", { from: country(border.fromCountry), to: country(border.toCountry) })}
+        {t("trip.border.title", { from: format.country(border.fromCountry), to: format.country(border.toCountry) })}
       </AppText>
       {lines.filter(Boolean).map((line, index) => (
         <AppText key={index} variant="caption" weight="regular">

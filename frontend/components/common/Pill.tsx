@@ -37,6 +37,12 @@ export function Pill({ label, tone = "brand", icon, fill }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  pill: { maxWidth: "100%", paddingHorizontal: space.sm + 2, paddingVertical: 3, borderRadius: radius.pill },
+  pill: {
+    flexShrink: 1,
+    maxWidth: "100%",
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
   label: { flexShrink: 1 },
 });

@@ -73,13 +73,7 @@ export function Timeline({ stops, color, startAt }: Props): ReactElement | null 
           <Fragment key={index}>
             {shift !== 0 && (
               <Rung color={color}>
-                <Note
-                  icon="time-outline"
-                  color="warning"
-                  text={t(shift < 0 ? "trip.clockBack" : "trip.clockForward", {
-                    duration: format.duration(Math.abs(shift)),
-                  })}
-                />
+                <Note icon="time-outline" color="warning" text={format.clockChange(shift)} />
               </Rung>
             )}
             {(mark !== "stop" || unfolded || stop.border) && (

@@ -1,3 +1,50 @@
 import type { search as en } from "../en/search";
 
-export const search: typeof en = {};
+export const search: typeof en = {
+  title: "Mau ke mana?",
+  mode: "Jenis perjalanan",
+  from: "Dari",
+  to: "Ke",
+  city: "Kota",
+  placeholders: {
+    bus: "Kota atau terminal",
+    train: "Kota atau stasiun",
+    ferry: "Pelabuhan atau pulau",
+    car: "Kota pengambilan",
+    tour: "Kota tujuan wisata",
+  },
+  swap: "Tukar asal dan tujuan",
+  date: "Tanggal",
+  returnDate: "Tanggal pulang",
+  oneWay: "Sekali jalan",
+  passengers: "Penumpang",
+  faults: {
+    samePlace: "Pilih tempat yang berbeda",
+    datePast: "Pilih hari ini atau setelahnya",
+    returnTooEarly: "Tanggal pulang tidak boleh sebelum berangkat",
+  },
+  recent: "Pencarian terakhir",
+  promotions: "Promo",
+  popularRoutes: "Rute populer",
+  fromPrice: "mulai {{price}}",
+  operators: "Semua operator",
+  operatorsCaption: "Rute, ketentuan, dan operator favorit Anda",
+  demo: "Demo: tiket tidak berlaku untuk perjalanan.",
+  resume: "Lanjutkan pesanan Anda",
+  resumeTime: "Ditahan untuk Anda {{time}} lagi",
+  picker: {
+    recent: "Terakhir",
+    popular: "Populer",
+    reachable: "Langsung dari {{place}}",
+    noMatch: "Tempat tidak ditemukan",
+    noMatchAdvice: "Periksa ejaan, atau coba kota besar terdekat.",
+  },
+  kinds: {
+    city: "Kota",
+    station: "Stasiun",
+    terminal: "Terminal",
+    jetty: "Pelabuhan",
+    airport: "Bandara",
+    attraction: "Tempat wisata",
+  },
+};

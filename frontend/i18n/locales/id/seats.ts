@@ -1,3 +1,41 @@
 import type { seats as en } from "../en/seats";
 
-export const seats: typeof en = {};
+export const seats: typeof en = {
+  title_one: "Pilih {{count}} kursi",
+  title_other: "Pilih {{count}} kursi",
+  step: "Perjalanan {{step}} dari {{steps}}",
+  together: "Duduk bersama",
+  pickForMe: "Pilihkan untuk saya",
+  picked: "{{picked}} dari {{count}} dipilih",
+  nextTrip: "Berikutnya",
+  taken: "Kursi baru saja terisi",
+  takenAdvice: "Pilih kursi lain sebagai ganti {{seats}}.",
+  tooFew: "Sisa kursi tidak cukup untuk rombongan Anda",
+  nothingChosen: "Pilih keberangkatan dahulu",
+  front: "Depan",
+  driver: "Sopir",
+  table: "Meja",
+  sectionPicker: "Gerbong atau dek",
+  sections: {
+    cabin: "Denah kursi",
+    lower_deck: "Dek bawah",
+    upper_deck: "Dek atas",
+    coach: "Gerbong {{id}}",
+  },
+  freeCount: "{{free}} kosong",
+  seat: "Kursi {{code}}",
+  states: {
+    free: "Kosong",
+    picked: "Pilihan Anda",
+    held: "Ditahan",
+    sold: "Terisi",
+  },
+  window: "Jendela",
+  aisle: "Lorong",
+  backward: "Menghadap belakang",
+  accessible: "Ramah difabel",
+  berths: {
+    upper: "Atas",
+    lower: "Bawah",
+  },
+};

@@ -1,3 +1,50 @@
 import type { search as en } from "../en/search";
 
-export const search: typeof en = {};
+export const search: typeof en = {
+  title: "Hendak ke mana?",
+  mode: "Jenis perjalanan",
+  from: "Dari",
+  to: "Ke",
+  city: "Bandar",
+  placeholders: {
+    bus: "Bandar atau terminal",
+    train: "Bandar atau stesen",
+    ferry: "Jeti atau pulau",
+    car: "Bandar pengambilan",
+    tour: "Bandar untuk dilawati",
+  },
+  swap: "Tukar Dari dan Ke",
+  date: "Tarikh",
+  returnDate: "Tarikh pulang",
+  oneWay: "Sehala",
+  passengers: "Penumpang",
+  faults: {
+    samePlace: "Pilih tempat yang berbeza",
+    datePast: "Pilih hari ini atau kemudian",
+    returnTooEarly: "Tarikh pulang tidak boleh sebelum tarikh pergi",
+  },
+  recent: "Carian terkini",
+  promotions: "Promosi",
+  popularRoutes: "Laluan popular",
+  fromPrice: "dari {{price}}",
+  operators: "Semua pengendali",
+  operatorsCaption: "Laluan, syarat dan pengendali pilihan anda",
+  demo: "Demo: tiket tidak sah untuk perjalanan.",
+  resume: "Teruskan tempahan anda",
+  resumeTime: "Disimpan untuk anda {{time}} lagi",
+  picker: {
+    recent: "Terkini",
+    popular: "Popular",
+    reachable: "Terus dari {{place}}",
+    noMatch: "Tiada tempat ditemui",
+    noMatchAdvice: "Semak ejaan, atau cuba bandar besar yang berdekatan.",
+  },
+  kinds: {
+    city: "Bandar",
+    station: "Stesen",
+    terminal: "Terminal",
+    jetty: "Jeti",
+    airport: "Lapangan terbang",
+    attraction: "Tarikan",
+  },
+};

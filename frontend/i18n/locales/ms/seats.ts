@@ -1,3 +1,41 @@
 import type { seats as en } from "../en/seats";
 
-export const seats: typeof en = {};
+export const seats: typeof en = {
+  title_one: "Pilih {{count}} tempat duduk",
+  title_other: "Pilih {{count}} tempat duduk",
+  step: "Perjalanan {{step}} daripada {{steps}}",
+  together: "Duduk bersama",
+  pickForMe: "Pilih untuk saya",
+  picked: "{{picked}} daripada {{count}} dipilih",
+  nextTrip: "Seterusnya",
+  taken: "Tempat duduk baru diambil",
+  takenAdvice: "Pilih yang lain untuk ganti {{seats}}.",
+  tooFew: "Tempat yang tinggal tidak mencukupi",
+  nothingChosen: "Pilih perjalanan dahulu",
+  front: "Depan",
+  driver: "Pemandu",
+  table: "Meja",
+  sectionPicker: "Koc atau tingkat",
+  sections: {
+    cabin: "Pelan tempat duduk",
+    lower_deck: "Tingkat bawah",
+    upper_deck: "Tingkat atas",
+    coach: "Koc {{id}}",
+  },
+  freeCount: "{{free}} kosong",
+  seat: "Tempat duduk {{code}}",
+  states: {
+    free: "Kosong",
+    picked: "Pilihan anda",
+    held: "Disimpan",
+    sold: "Diambil",
+  },
+  window: "Tingkap",
+  aisle: "Lorong",
+  backward: "Menghadap belakang",
+  accessible: "Mesra OKU",
+  berths: {
+    upper: "Atas",
+    lower: "Bawah",
+  },
+};

@@ -1,3 +1,50 @@
 import type { search as en } from "../en/search";
 
-export const search: typeof en = {};
+export const search: typeof en = {
+  title: "ไปไหนดี",
+  mode: "เดินทางโดย",
+  from: "ต้นทาง",
+  to: "ปลายทาง",
+  city: "เมือง",
+  placeholders: {
+    bus: "เมือง สถานี หรือสนามบิน",
+    train: "เมืองหรือสถานีรถไฟ",
+    ferry: "ท่าเรือหรือเกาะ",
+    car: "เมืองที่รับรถ",
+    tour: "เมืองที่อยากเที่ยว",
+  },
+  swap: "สลับต้นทางและปลายทาง",
+  date: "วันที่",
+  returnDate: "วันกลับ",
+  oneWay: "เที่ยวเดียว",
+  passengers: "ผู้โดยสาร",
+  faults: {
+    samePlace: "โปรดเลือกสถานที่ที่ต่างกัน",
+    datePast: "โปรดเลือกวันนี้หรือหลังจากนี้",
+    returnTooEarly: "วันกลับต้องไม่ก่อนวันไป",
+  },
+  recent: "การค้นหาล่าสุด",
+  promotions: "โปรโมชัน",
+  popularRoutes: "เส้นทางยอดนิยม",
+  fromPrice: "เริ่มต้น {{price}}",
+  operators: "ผู้ให้บริการทั้งหมด",
+  operatorsCaption: "เส้นทาง เงื่อนไข และผู้ให้บริการที่คุณชอบ",
+  demo: "รุ่นสาธิต: ตั๋วใช้เดินทางจริงไม่ได้",
+  resume: "ทำการจองต่อ",
+  resumeTime: "กันไว้ให้คุณอีก {{time}}",
+  picker: {
+    recent: "ล่าสุด",
+    popular: "ยอดนิยม",
+    reachable: "ไปได้โดยตรงจาก{{place}}",
+    noMatch: "ไม่พบสถานที่",
+    noMatchAdvice: "ตรวจสอบการสะกด หรือลองเมืองใหญ่ที่อยู่ใกล้เคียง",
+  },
+  kinds: {
+    city: "เมือง",
+    station: "สถานีรถไฟ",
+    terminal: "สถานีขนส่ง",
+    jetty: "ท่าเรือ",
+    airport: "สนามบิน",
+    attraction: "ที่เที่ยว",
+  },
+};

@@ -1,3 +1,41 @@
 import type { seats as en } from "../en/seats";
 
-export const seats: typeof en = {};
+export const seats: typeof en = {
+  title_one: "เลือก {{count}} ที่นั่ง",
+  title_other: "เลือก {{count}} ที่นั่ง",
+  step: "เที่ยวที่ {{step}} จาก {{steps}}",
+  together: "จัดให้นั่งด้วยกัน",
+  pickForMe: "เลือกให้ฉัน",
+  picked: "เลือกแล้ว {{picked}} จาก {{count}}",
+  nextTrip: "เที่ยวถัดไป",
+  taken: "ที่นั่งเพิ่งถูกจองไป",
+  takenAdvice: "โปรดเลือกที่นั่งอื่นแทน {{seats}}",
+  tooFew: "ที่นั่งที่เหลือไม่พอสำหรับกลุ่มของคุณ",
+  nothingChosen: "โปรดเลือกเที่ยวก่อน",
+  front: "ด้านหน้า",
+  driver: "คนขับ",
+  table: "โต๊ะ",
+  sectionPicker: "ตู้หรือชั้น",
+  sections: {
+    cabin: "ผังที่นั่ง",
+    lower_deck: "ชั้นล่าง",
+    upper_deck: "ชั้นบน",
+    coach: "ตู้ {{id}}",
+  },
+  freeCount: "ว่าง {{free}}",
+  seat: "ที่นั่ง {{code}}",
+  states: {
+    free: "ว่าง",
+    picked: "ของคุณ",
+    held: "ถูกกันไว้",
+    sold: "ไม่ว่าง",
+  },
+  window: "ริมหน้าต่าง",
+  aisle: "ริมทางเดิน",
+  backward: "หันหลัง",
+  accessible: "สำหรับผู้พิการ",
+  berths: {
+    upper: "บน",
+    lower: "ล่าง",
+  },
+};

@@ -1,3 +1,50 @@
 import type { search as en } from "../en/search";
 
-export const search: typeof en = {};
+export const search: typeof en = {
+  title: "去哪里？",
+  mode: "出行方式",
+  from: "出发地",
+  to: "目的地",
+  city: "城市",
+  placeholders: {
+    bus: "城市、车站或机场",
+    train: "城市或火车站",
+    ferry: "码头或岛屿",
+    car: "取车城市",
+    tour: "想游览的城市",
+  },
+  swap: "对调出发地和目的地",
+  date: "日期",
+  returnDate: "返程日期",
+  oneWay: "单程",
+  passengers: "乘客",
+  faults: {
+    samePlace: "请选择不同的地点",
+    datePast: "请选择今天或之后的日期",
+    returnTooEarly: "返程不能早于去程",
+  },
+  recent: "最近搜索",
+  promotions: "优惠活动",
+  popularRoutes: "热门路线",
+  fromPrice: "{{price}} 起",
+  operators: "全部运营商",
+  operatorsCaption: "路线、条款和您偏好的运营商",
+  demo: "演示版：车票不可用于实际出行。",
+  resume: "继续您的预订",
+  resumeTime: "还为您保留 {{time}}",
+  picker: {
+    recent: "最近",
+    popular: "热门",
+    reachable: "从{{place}}直达",
+    noMatch: "未找到地点",
+    noMatchAdvice: "请检查拼写，或试试附近较大的城镇。",
+  },
+  kinds: {
+    city: "城市",
+    station: "火车站",
+    terminal: "车站",
+    jetty: "码头",
+    airport: "机场",
+    attraction: "景点",
+  },
+};

@@ -1,3 +1,41 @@
 import type { seats as en } from "../en/seats";
 
-export const seats: typeof en = {};
+export const seats: typeof en = {
+  title_one: "选择 {{count}} 个座位",
+  title_other: "选择 {{count}} 个座位",
+  step: "第 {{step}} 程，共 {{steps}} 程",
+  together: "安排坐在一起",
+  pickForMe: "帮我选座",
+  picked: "已选 {{picked}}/{{count}}",
+  nextTrip: "下一程",
+  taken: "座位刚被订走",
+  takenAdvice: "请另选座位代替 {{seats}}。",
+  tooFew: "剩余座位不足",
+  nothingChosen: "请先选择班次",
+  front: "前方",
+  driver: "司机",
+  table: "桌子",
+  sectionPicker: "车厢或楼层",
+  sections: {
+    cabin: "座位图",
+    lower_deck: "下层",
+    upper_deck: "上层",
+    coach: "{{id}} 车厢",
+  },
+  freeCount: "{{free}} 个空位",
+  seat: "座位 {{code}}",
+  states: {
+    free: "可选",
+    picked: "已选",
+    held: "保留中",
+    sold: "已售",
+  },
+  window: "靠窗",
+  aisle: "靠过道",
+  backward: "背向行驶方向",
+  accessible: "无障碍",
+  berths: {
+    upper: "上铺",
+    lower: "下铺",
+  },
+};

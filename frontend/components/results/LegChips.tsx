@@ -1,0 +1,35 @@
+import type { Trip } from "@ttb/core/schemas/trip";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon, modeIcons } from "@/components/common/Icon";
+import { Pill } from "@/components/common/Pill";
+import { Row } from "@/components/common/Row";
+import { useFormat } from "@/i18n/useFormat";
+import { serviceColor } from "@/theme/serviceColor";
+
+export const colorOf = (trip: Trip): string => serviceColor(trip.serviceKind ?? trip.operatorName);
+
+/** Each leg as an icon and a chip in its service's colour, joined by chevrons. */
+export function LegChips({ legs }: { legs: readonly Trip[] }): ReactElement {
+  const format = useFormat();
+  return (
+    <Row wrap gap="xs" style={styles.legs}>
+      {legs.map((leg, index) => (
+        <Row key={leg.id} gap="xs" style={styles.leg}>
+          {index > 0 ? <Icon name="chevron-forward" size={16} /> : <Icon name={modeIcons[leg.mode]} />}
+          <Pill
+            fill={colorOf(leg)}
+            label={
+              leg.mode === "train" && leg.serviceKind ? `${leg.serviceKind} ${leg.serviceNumber}` : format.operator(leg)
+            }
+          />
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legs: { flexShrink: 1 },
+  leg: { maxWidth: "100%" },
+});

@@ -1,0 +1,150 @@
+import type { Trip } from "@ttb/core/schemas/trip";
+import { memo, type ComponentType, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { Note } from "@/components/common/Note";
+import { Price } from "@/components/common/Price";
+import { PriceList } from "@/components/common/PriceList";
+import { Row } from "@/components/common/Row";
+import { Touchable } from "@/components/common/Touchable";
+import { useFormat } from "@/i18n/useFormat";
+import { colors, radius, size, space } from "@/theme/tokens";
+import { faresOf, hasRoom, legsOf, type Way } from "@/utils/ways";
+import { ChangeNote } from "./ChangeNote";
+import { ClassLine } from "./ClassLine";
+import { LegChips } from "./LegChips";
+import { TermsNote } from "./TermsNote";
+import { WayTimes } from "./WayTimes";
+
+interface Props {
+  way: Way;
+  passengers: number;
+  preferred: boolean;
+  open: boolean;
+  /** The moment that decides whether cancelling would still be allowed. */
+  now: number;
+  /** What the card shows when it is open. */
+  Details: ComponentType<{ way: Way; now: number }>;
+  onToggle: (key: string) => void;
+  onChoose: (legs: Trip[]) => void;
+}
+
+export const WayCard = memo(function WayCard(props: Props): ReactElement {
+  const { way, passengers, preferred, open, now, Details, onToggle, onChoose } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const legs = legsOf(way);
+  const journey = way.kind === "journey";
+  const byClass = !journey && way.trips.length > 1;
+  const bookable = way.trips.some((trip) => hasRoom(trip, passengers));
+
+  const summary = (
+    <>
+      <Row spread style={styles.head}>
+        <LegChips legs={legs} />
+        {byClass ? (
+          <AppText variant="caption" color="secondary" style={styles.operator}>
+            {way.first.serviceKind && format.operator(way.first)}
+          </AppText>
+        ) : (
+          <PriceList amounts={faresOf(way, passengers)} color={bookable ? "text" : "secondary"} />
+        )}
+      </Row>
+      <WayTimes way={way} preferred={preferred} />
+    </>
+  );
+
+  return (
+    <Card testID="way" style={styles.card}>
+      {byClass ? (
+        <View style={styles.body}>
+          {summary}
+          {way.trips.map((trip) => {
+            const room = hasRoom(trip, passengers);
+            return (
+              <Touchable
+                key={trip.id}
+                testID="choose"
+                disabled={!room}
+                style={styles.fareClass}
+                onPress={() => onChoose([trip])}
+              >
+                <View style={styles.fill}>
+                  <ClassLine trip={trip} passengers={passengers} stacked />
+                </View>
+                <Price
+                  minor={trip.priceMinor}
+                  currency={trip.currency}
+                  variant="title"
+                  color={room ? "text" : "secondary"}
+                />
+                {room && <Icon name="chevron-forward" color="accent" />}
+              </Touchable>
+            );
+          })}
+        </View>
+      ) : (
+        <Touchable testID="choose" disabled={!bookable} style={styles.body} onPress={() => onChoose(legs)}>
+          {summary}
+          {!journey && <ClassLine trip={way.first} passengers={passengers} />}
+          {legs.slice(1).map((leg, index) => (
+            <ChangeNote key={leg.id} arriving={legs[index] ?? leg} leaving={leg} />
+          ))}
+        </Touchable>
+      )}
+      <Touchable aria-expanded={open} style={styles.foot} onPress={() => onToggle(way.key)}>
+        <View style={styles.fill}>
+          {journey ? (
+            <Note icon="ticket-outline" text={t("results.separateTickets")} />
+          ) : (
+            <TermsNote trip={way.first} now={now} />
+          )}
+        </View>
+        <AppText variant="caption" weight="semibold" color="accent">
+          {t("results.details")}
+        </AppText>
+        <Icon name={open ? "chevron-up" : "chevron-down"} size={18} color="accent" />
+      </Touchable>
+      {open && (
+        <View style={styles.details}>
+          <Details way={way} now={now} />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+// A sold-out class stays at full opacity: its words still have to be read.
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: "hidden" },
+  body: { gap: space.sm, padding: space.gutter, paddingBottom: space.md, opacity: 1, outlineOffset: -3 },
+  head: { alignItems: "flex-start" },
+  operator: { flexShrink: 1, textAlign: "right" },
+  fill: { flex: 1 },
+  fareClass: {
+    minHeight: size.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.backdrop,
+    opacity: 1,
+  },
+  foot: {
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+    outlineOffset: -3,
+  },
+  details: { gap: space.md, padding: space.gutter, paddingTop: 0 },
+});

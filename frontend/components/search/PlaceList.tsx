@@ -1,0 +1,50 @@
+import type { PlaceMatch } from "@ttb/core/schemas/place";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { ListRow } from "@/components/common/ListRow";
+import { Pill } from "@/components/common/Pill";
+import { useFormat } from "@/i18n/useFormat";
+
+interface Props {
+  title?: string;
+  places: readonly PlaceMatch[];
+  onChoose: (place: PlaceMatch) => void;
+}
+
+export function PlaceList({ title, places, onChoose }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (places.length === 0) return null;
+
+  // The local name follows a translation, since that is what the signs say.
+  const whereabouts = (place: PlaceMatch): string =>
+    [
+      format.name(place) !== place.name && place.name,
+      place.city && place.city.id !== place.id && format.name(place.city),
+      format.country(place.countryCode),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+
+  return (
+    <View>
+      {title ? (
+        <AppText role="heading" aria-level={2} variant="caption" color="secondary">
+          {title}
+        </AppText>
+      ) : null}
+      {places.map((place) => (
+        <ListRow
+          key={place.id}
+          testID="place"
+          title={format.name(place)}
+          caption={whereabouts(place)}
+          right={<Pill label={t(`search.kinds.${place.attraction ? "attraction" : place.type}`)} />}
+          onPress={() => onChoose(place)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import type { TripMode } from "@ttb/core/schemas/common";
+import type { Seat, SeatSection } from "@ttb/core/schemas/seat";
+import { Fragment, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { colors, radius, space } from "@/theme/tokens";
+import { groupBy } from "@/utils/lists";
+import { SEAT_WIDTH, SeatButton } from "./SeatButton";
+import { VehicleFront } from "./VehicleFront";
+
+interface Props {
+  mode: TripMode;
+  section: SeatSection;
+  /** Those of this section only. */
+  seats: readonly Seat[];
+  picks: readonly string[];
+  onToggle: (code: string) => void;
+}
+
+/** A table stands on the side that its seats face. */
+function tableBetween(ahead: readonly Seat[] = [], behind: readonly Seat[] = []): boolean {
+  return (
+    ahead.some((seat) => seat.table && seat.facing === "backward") ||
+    behind.some((seat) => seat.table && seat.facing !== "backward")
+  );
+}
+
+/** One deck or coach seen from above, front at the top. */
+export function Cabin({ mode, section, seats, picks, onToggle }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { cols, aisleAfter } = section;
+  const rows = groupBy(seats, (seat) => seat.row).sort((a, b) => a[0].row - b[0].row);
+  // A class that has only some columns, such as the lower berths, leaves no gaps for the rest.
+  const columns = [...new Set(seats.map((seat) => seat.col))].sort((a, b) => a - b);
+  const sides = [columns.filter((col) => col <= aisleAfter), columns.filter((col) => col > aisleAfter)];
+
+  const positionOf = (col: number): "window" | "aisle" | undefined => {
+    if (col === 1 || col === cols) return "window";
+    return col === aisleAfter || col === aisleAfter + 1 ? "aisle" : undefined;
+  };
+
+  const acrossAisle = (drawSide: (side: number[]) => ReactNode): ReactElement => (
+    <View style={styles.row}>
+      {sides.map((side, index) => (
+        <View key={index} style={styles.side}>
+          {drawSide(side)}
+        </View>
+      ))}
+    </View>
+  );
+
+  const tables = acrossAisle((side) => (
+    <View aria-hidden style={[styles.table, { width: side.length * (SEAT_WIDTH + space.sm) - space.sm }]}>
+      <AppText variant="caption" color="icon" center>
+        {t("seats.table")}
+      </AppText>
+    </View>
+  ));
+
+  return (
+    <View
+      role="group"
+      aria-label={t(`seats.sections.${section.kind}`, { id: section.id })}
+      style={[styles.body, noses[mode]]}
+    >
+      <VehicleFront withDriver={mode === "bus" && section.kind !== "upper_deck"} />
+      {rows.map((row, index) => (
+        <Fragment key={row[0].row}>
+          {tableBetween(rows[index - 1], row) && tables}
+          {acrossAisle((side) =>
+            side.map((col) => {
+              const seat = row.find((candidate) => candidate.col === col);
+              if (!seat) return <View key={col} style={styles.gap} />;
+              return (
+                <SeatButton
+                  key={col}
+                  seat={seat}
+                  position={positionOf(col)}
+                  picked={picks.includes(seat.code)}
+                  onToggle={onToggle}
+                />
+              );
+            }),
+          )}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const noses = StyleSheet.create({
+  bus: { borderTopLeftRadius: 40, borderTopRightRadius: 40 },
+  train: {},
+  ferry: { borderTopLeftRadius: 110, borderTopRightRadius: 110, paddingTop: space.xl },
+});
+
+const styles = StyleSheet.create({
+  body: {
+    alignSelf: "center",
+    gap: space.sm,
+    padding: space.md,
+    paddingTop: space.xs,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: colors.listBorder,
+    backgroundColor: colors.backdrop,
+  },
+  row: { flexDirection: "row", justifyContent: "space-between", gap: 36 },
+  side: { flexDirection: "row", gap: space.sm },
+  gap: { width: SEAT_WIDTH },
+  table: { paddingVertical: space.xs, borderRadius: radius.list, backgroundColor: colors.pressed },
+});

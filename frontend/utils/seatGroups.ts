@@ -1,0 +1,46 @@
+import { sum } from "@ttb/core/rules/money";
+import type { Seat, SeatMap } from "@ttb/core/schemas/seat";
+
+// Distances are in seat widths. Side by side is closest, then across the aisle, then the next row.
+const AISLE = 0.6;
+const ROW = 1.8;
+const SECTION = 500;
+/** Accessible seats are left to those who ask for them, unless nothing else is free. */
+const ACCESSIBLE_COST = 50;
+const BACKWARD_COST = 0.05;
+
+interface Spot {
+  seat: Seat;
+  x: number;
+  y: number;
+}
+
+const distance = (a: Spot, b: Spot): number => Math.abs(a.x - b.x) + Math.abs(a.y - b.y);
+
+const drawback = ({ seat }: Spot): number =>
+  (seat.accessible ? ACCESSIBLE_COST : 0) + (seat.facing === "backward" ? BACKWARD_COST : 0);
+
+const cost = (group: Spot[]): number => sum(group.map((a) => drawback(a) + sum(group.map((b) => distance(a, b)))));
+
+/** The free seats that keep a party closest together, nearest the front. Empty when too few are free. */
+export function bestGroup({ seats, sections }: SeatMap, size: number): Seat[] {
+  const spots = sections.flatMap((section, index) =>
+    seats
+      .filter((seat) => seat.section === section.id && seat.state === "free")
+      .map((seat) => ({
+        seat,
+        x: seat.col + (seat.col > section.aisleAfter ? AISLE : 0),
+        y: index * SECTION + seat.row * ROW,
+      })),
+  );
+  if (spots.length < size) return [];
+
+  const groups = spots.map((anchor) => {
+    const pull = (spot: Spot): number => distance(anchor, spot) + drawback(spot);
+    const group = [...spots].sort((a, b) => pull(a) - pull(b)).slice(0, size);
+    // Rounded, so that equal groups tie and the front one wins.
+    return { group, cost: Math.round(cost(group) * 100) };
+  });
+  const best = groups.reduce((a, b) => (b.cost < a.cost ? b : a));
+  return spots.filter((spot) => best.group.includes(spot)).map((spot) => spot.seat);
+}

@@ -1,0 +1,75 @@
+import type { HoldItem } from "@ttb/core/schemas/booking";
+import type { Seat } from "@ttb/core/schemas/seat";
+import type { Trip } from "@ttb/core/schemas/trip";
+import { toggled } from "./lists";
+import { totalsByCurrency, type Money } from "./money";
+
+/** What the traveller has chosen so far. Nothing is held until all of it is. */
+export interface Selection {
+  passengers: number;
+  outbound: Trip[];
+  inbound: Trip[];
+  /** Seat codes by trip id, in the order picked. */
+  picks: Record<string, string[]>;
+  /** The picks as last held. Coming back from checkout, the map may still show them as held. */
+  lastHeld: Record<string, string[]>;
+}
+
+export function startSelection(outbound: Trip[], passengers: number): Selection {
+  return { passengers, outbound, inbound: [], picks: {}, lastHeld: {} };
+}
+
+const legsOf = ({ outbound, inbound }: Selection): Trip[] => [...outbound, ...inbound];
+
+/** The server assigns the seats of a trip with a change of seat. */
+const needsPicks = (trip: Trip): boolean => trip.seated && !trip.seatChange;
+
+/** One seat map is shown for each of these, in order. */
+export const seatedLegs = (selection: Selection): Trip[] => legsOf(selection).filter(needsPicks);
+
+export const picksOf = (selection: Selection, tripId: string): string[] => selection.picks[tripId] ?? [];
+
+export function withPicks(selection: Selection, tripId: string, codes: string[]): Selection {
+  return { ...selection, picks: { ...selection.picks, [tripId]: codes } };
+}
+
+/** A pick beyond the party's size replaces the oldest one. */
+export function withSeatToggled(selection: Selection, tripId: string, code: string): Selection {
+  return withPicks(selection, tripId, toggled(picksOf(selection, tripId), code).slice(-selection.passengers));
+}
+
+export function withOwnSeatsFree(seats: readonly Seat[], own: readonly string[] = []): Seat[] {
+  return seats.map((seat) => (seat.state === "held" && own.includes(seat.code) ? { ...seat, state: "free" } : seat));
+}
+
+/** Drops the picks that are no longer free, and keeps the others. */
+export function withoutTakenSeats(
+  selection: Selection,
+  tripId: string,
+  seats: readonly Seat[],
+): { selection: Selection; lost: string[] } {
+  const free = new Set(seats.filter((seat) => seat.state === "free").map((seat) => seat.code));
+  const picks = picksOf(selection, tripId);
+  const kept = picks.filter((code) => free.has(code));
+  return { selection: withPicks(selection, tripId, kept), lost: picks.filter((code) => !free.has(code)) };
+}
+
+/** The first seat map that still lacks a pick, or -1. */
+export function firstUnfinishedStep(selection: Selection): number {
+  return seatedLegs(selection).findIndex((trip) => picksOf(selection, trip.id).length !== selection.passengers);
+}
+
+export function holdItemsOf(selection: Selection): HoldItem[] {
+  return legsOf(selection).map((trip) =>
+    needsPicks(trip)
+      ? { itemType: "trip", itemId: trip.id, seatCodes: picksOf(selection, trip.id) }
+      : { itemType: "trip", itemId: trip.seatChange?.itemId ?? trip.id, quantity: selection.passengers },
+  );
+}
+
+/** At the adult fare: concessions come off once the passengers are named. */
+export function totalOf(selection: Selection): Money[] {
+  return totalsByCurrency(
+    legsOf(selection).map(({ priceMinor, currency }) => ({ priceMinor: priceMinor * selection.passengers, currency })),
+  );
+}
