@@ -4,6 +4,8 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { NotoSansThai_400Regular } from "@expo-google-fonts/noto-sans-thai/400Regular";
 import { NotoSansThai_600SemiBold } from "@expo-google-fonts/noto-sans-thai/600SemiBold";
+import NotoSansSC_Regular from "@/assets/fonts/NotoSansSC-Regular.ttf";
+import NotoSansSC_SemiBold from "@/assets/fonts/NotoSansSC-SemiBold.ttf";
 import type { FontWeight } from "./typography";
 
 export const fontFiles = {
@@ -13,6 +15,9 @@ export const fontFiles = {
   Inter_700Bold,
   NotoSansThai_400Regular,
   NotoSansThai_600SemiBold,
+  // Subsets, cut by `npm run fonts`. The system's face draws any character that they lack.
+  NotoSansSC_Regular,
+  NotoSansSC_SemiBold,
 };
 
 type Face = Record<FontWeight, keyof typeof fontFiles>;
@@ -31,8 +36,21 @@ const thai: Face = {
   bold: "NotoSansThai_600SemiBold",
 };
 
-const facesByLanguage: Record<string, Face> = { th: thai };
+const chinese: Face = {
+  regular: "NotoSansSC_Regular",
+  medium: "NotoSansSC_Regular",
+  semibold: "NotoSansSC_SemiBold",
+  bold: "NotoSansSC_SemiBold",
+};
+
+const facesByLanguage: Record<string, Face> = { th: thai, zh: chinese };
+
+const faceOf = (language: string): Face => facesByLanguage[language] ?? inter;
 
 export function fontFamily(language: string, weight: FontWeight): string {
-  return (facesByLanguage[language] ?? inter)[weight];
+  return faceOf(language)[weight];
+}
+
+export function fontFilesOf(language: string): Record<string, number> {
+  return Object.fromEntries(Object.values(faceOf(language)).map((family) => [family, fontFiles[family]]));
 }

@@ -11,6 +11,7 @@ import { OperatorRoutes } from "@/components/operators/OperatorRoutes";
 import { useOperator } from "@/hooks/useOperators";
 import { useFormat } from "@/i18n/useFormat";
 import { usePreferences } from "@/stores/preferences";
+import { useSearchForm } from "@/stores/searchForm";
 import { regionalToday } from "@/utils/time";
 
 export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactElement {
@@ -32,6 +33,7 @@ export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactE
     });
 
   const searchFromHome = (): void => {
+    useSearchForm.getState().choose({ mode });
     navigation.popTo("Tabs", { screen: "Home" });
   };
 

@@ -1,7 +1,73 @@
+import { shiftDate } from "@ttb/core/rules/time";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
+import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
+import { IconButton } from "@/components/common/IconButton";
+import { List } from "@/components/common/List";
+import { OfflineBanner } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { SearchState } from "@/components/common/SearchState";
+import { TourCard } from "@/components/tours/TourCard";
+import { useOnline } from "@/hooks/useOnline";
+import { usePlace } from "@/hooks/usePlaces";
+import { useTours } from "@/hooks/useRentals";
+import { useFormat } from "@/i18n/useFormat";
+import { usePreferences } from "@/stores/preferences";
 
-export function TourResults({ navigation }: ScreenProps<"TourResults">): ReactElement {
-  return <Screen title="TourResults" onBack={navigation.goBack} />;
+export function TourResults({ navigation, route: { params: search } }: ScreenProps<"TourResults">): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const { place: city, today } = usePlace(search.city);
+  const query = useTours(search);
+  const preferredIds = usePreferences((preferences) => preferences.preferredOperatorIds);
+
+  const dayBy = (days: number): { label: string; onPress: () => void } => {
+    const date = shiftDate(search.date, days);
+    return {
+      label: t("rentals.tours.tryDay", { date: format.day(date) }),
+      onPress: () => navigation.setParams({ date }),
+    };
+  };
+
+  return (
+    <Screen
+      title={city ? t("rentals.tours.titleIn", { city: format.name(city) }) : t("rentals.tours.title")}
+      subtitle={`${format.day(search.date)} · ${t("rentals.tours.party", { count: search.participants })}`}
+      onBack={navigation.goBack}
+      headerRight={
+        <>
+          <IconButton icon="chevron-back" color="accent" disabled={search.date <= today} {...dayBy(-1)} />
+          <IconButton icon="chevron-forward" color="accent" {...dayBy(1)} />
+        </>
+      }
+      top={!online && query.data && <OfflineBanner />}
+      scroll={false}
+    >
+      <SearchState query={query} onChangeSearch={navigation.goBack}>
+        {(tours) => (
+          <List
+            data={tours}
+            keyExtractor={([tour]) => tour.tourId}
+            renderItem={({ item: starts }) => (
+              <TourCard
+                starts={starts}
+                participants={search.participants}
+                preferred={preferredIds.includes(starts[0].operatorId)}
+                onPress={() => navigation.navigate("TourDetail", { ...search, tourId: starts[0].tourId })}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState icon="compass-outline" title={t("rentals.tours.none")}>
+                <Button {...dayBy(1)} />
+                <Button label={t("rentals.changeSearch")} variant="secondary" onPress={() => navigation.goBack()} />
+              </EmptyState>
+            }
+          />
+        )}
+      </SearchState>
+    </Screen>
+  );
 }

@@ -1,7 +1,138 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { TabProps } from "@/app/navigation";
+import { CurrencyRow } from "@/components/account/CurrencyRow";
+import { FailureBanner } from "@/components/account/FailureBanner";
+import { LanguageRow } from "@/components/account/LanguageRow";
+import { NameDialog } from "@/components/account/NameDialog";
+import { pointsText } from "@/components/account/pointsText";
+import { ProfileCard } from "@/components/account/ProfileCard";
+import { AppText } from "@/components/common/AppText";
+import { Dialog } from "@/components/common/Dialog";
+import { ListRow } from "@/components/common/ListRow";
 import { Screen } from "@/components/common/Screen";
+import { showToast } from "@/components/common/toast";
+import { appVersion } from "@/device/appInfo";
+import { useAccountDeletion, useProfileChange } from "@/hooks/useAccount";
+import { usePoints } from "@/hooks/usePoints";
+import { useSettings } from "@/hooks/useSettings";
+import { useSignOut } from "@/hooks/useSignOut";
+import { useFormat } from "@/i18n/useFormat";
+import { useSession } from "@/stores/session";
+import { walletsInUse } from "@/utils/wallets";
 
-export function Account(_props: TabProps<"Account">): ReactElement {
-  return <Screen title="Account" />;
+export function Account({ navigation }: TabProps<"Account">): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const user = useSession((session) => (session.token ? session.user : null));
+  // After a refused token the device still holds that user's tickets, which signing out clears.
+  const remembersUser = useSession((session) => session.user !== null);
+  const points = usePoints().data;
+  const settings = useSettings();
+  const profile = useProfileChange();
+  const deletion = useAccountDeletion();
+  const signOut = useSignOut();
+  const [asking, setAsking] = useState<"name" | "signOut" | "delete" | null>(null);
+
+  const close = (): void => {
+    setAsking(null);
+    profile.reset();
+    deletion.reset();
+  };
+
+  const onDeleted = (): void => {
+    close();
+    showToast(t("account.delete.done"), undefined, "success");
+  };
+
+  const balances =
+    points && walletsInUse(points).map((each) => `${pointsText(points.balances[each], t, format)} (${each})`);
+
+  return (
+    <Screen title={t("common.tabs.account")}>
+      <ProfileCard user={user} onSignIn={() => navigation.navigate("SignIn")} onRename={() => setAsking("name")} />
+      <View>
+        {user && (
+          <>
+            <ListRow
+              icon="gift-outline"
+              title={t("account.points.title")}
+              caption={balances && (balances.join(" · ") || t("account.points.none"))}
+              onPress={() => navigation.navigate("Points")}
+            />
+            <ListRow
+              icon="people-outline"
+              title={t("account.passengers.title")}
+              onPress={() => navigation.navigate("SavedPassengers")}
+            />
+          </>
+        )}
+        <LanguageRow language={settings.language} onChoose={settings.chooseLanguage} />
+        <CurrencyRow currency={settings.displayCurrency} rates={settings.rates} onChoose={settings.chooseCurrency} />
+        <ListRow
+          icon="business-outline"
+          title={t("catalogue.operators.title")}
+          onPress={() => navigation.navigate("Operators")}
+        />
+        <ListRow
+          icon="chatbubble-outline"
+          title={t("account.feedback.title")}
+          onPress={() => navigation.navigate("Feedback")}
+        />
+        {remembersUser && (
+          <ListRow
+            icon="log-out-outline"
+            title={t("account.signOut.title")}
+            right={null}
+            onPress={() => setAsking("signOut")}
+          />
+        )}
+        {user && (
+          <ListRow
+            icon="trash-outline"
+            title={t("account.delete.title")}
+            right={null}
+            onPress={() => setAsking("delete")}
+          />
+        )}
+      </View>
+      <AppText variant="caption" color="secondary" center>
+        {t("account.version", { version: appVersion })}
+      </AppText>
+
+      {user && asking === "name" && (
+        <NameDialog
+          name={user.displayName}
+          saving={profile.isPending}
+          error={profile.error}
+          onSave={(displayName) => profile.mutate({ displayName }, { onSuccess: close })}
+          onClose={close}
+        />
+      )}
+      <Dialog
+        visible={asking === "signOut"}
+        title={t("account.signOut.question")}
+        message={t("account.signOut.message")}
+        confirmLabel={t("account.signOut.title")}
+        onConfirm={() => {
+          close();
+          void signOut();
+        }}
+        onClose={close}
+      />
+      <Dialog
+        destructive
+        visible={asking === "delete" && user !== null}
+        title={t("account.delete.question")}
+        message={t("account.delete.message")}
+        confirmLabel={t("account.delete.confirm")}
+        loading={deletion.isPending}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
+        onClose={close}
+      >
+        <FailureBanner error={deletion.error} />
+      </Dialog>
+    </Screen>
+  );
 }

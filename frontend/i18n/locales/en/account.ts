@@ -9,7 +9,6 @@ export const account = {
     edit: "Change your name",
     invalid: "Enter a name of up to 100 characters",
   },
-  settings: "Settings",
   language: "Language",
   currency: {
     title: "Currency display",

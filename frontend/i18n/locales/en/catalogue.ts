@@ -3,7 +3,6 @@ export const catalogue = {
     north: "N",
     metres: "{{distance}} m",
     kilometres: "{{distance}} km",
-    centre: "City centre",
   },
   nearest: {
     button: "Use the nearest city",

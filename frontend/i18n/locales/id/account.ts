@@ -11,7 +11,6 @@ export const account: typeof en = {
     edit: "Ubah nama Anda",
     invalid: "Masukkan nama maksimal 100 karakter",
   },
-  settings: "Pengaturan",
   language: "Bahasa",
   currency: {
     title: "Tampilan mata uang",

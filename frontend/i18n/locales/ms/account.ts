@@ -11,7 +11,6 @@ export const account: typeof en = {
     edit: "Tukar nama anda",
     invalid: "Masukkan nama sehingga 100 aksara",
   },
-  settings: "Tetapan",
   language: "Bahasa",
   currency: {
     title: "Paparan mata wang",

@@ -5,7 +5,6 @@ export const catalogue: typeof en = {
     north: "U",
     metres: "{{distance}} m",
     kilometres: "{{distance}} km",
-    centre: "Pusat bandar",
   },
   nearest: {
     button: "Guna bandar terdekat",

@@ -11,7 +11,6 @@ export const account: typeof en = {
     edit: "เปลี่ยนชื่อ",
     invalid: "กรอกชื่อไม่เกิน 100 ตัวอักษร",
   },
-  settings: "การตั้งค่า",
   language: "ภาษา",
   currency: {
     title: "การแสดงสกุลเงิน",

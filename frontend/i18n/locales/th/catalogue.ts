@@ -5,7 +5,6 @@ export const catalogue: typeof en = {
     north: "น",
     metres: "{{distance}} ม.",
     kilometres: "{{distance}} กม.",
-    centre: "ใจกลางเมือง",
   },
   nearest: {
     button: "ใช้เมืองที่ใกล้ที่สุด",

@@ -11,7 +11,6 @@ export const account: typeof en = {
     edit: "修改姓名",
     invalid: "请输入姓名，最多 100 个字符",
   },
-  settings: "设置",
   language: "语言",
   currency: {
     title: "货币显示",

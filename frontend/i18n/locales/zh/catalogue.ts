@@ -5,7 +5,6 @@ export const catalogue: typeof en = {
     north: "北",
     metres: "{{distance}} 米",
     kilometres: "{{distance}} 公里",
-    centre: "市中心",
   },
   nearest: {
     button: "使用最近的城市",

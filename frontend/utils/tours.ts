@@ -1,0 +1,8 @@
+import type { Tour } from "@ttb/core/schemas/tour";
+
+/** One tour, at each of the day's start times. */
+export type TourStarts = [Tour, ...Tour[]];
+
+export function startsWithRoom(starts: readonly Tour[], participants: number): Tour[] {
+  return starts.filter((start) => start.placesLeft >= participants);
+}
