@@ -1,6 +1,13 @@
+import { getOperator, listOperators, listPopularRoutes } from "@ttb/core/api/catalogue";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { describeOperator, findOperators } from "@/services/catalogue/operators";
+import { findPopularRoutes } from "@/services/catalogue/popularRoutes";
 
-export function operatorRoutes(_context: Context): Route[] {
-  return [];
+export function operatorRoutes({ catalogue }: Context): Route[] {
+  return [
+    route(listOperators, ({ query }) => findOperators(catalogue.current, query.mode)),
+    route(getOperator, ({ params }) => describeOperator(catalogue.current, params.id)),
+    route(listPopularRoutes, async ({ query }) => ({ routes: await findPopularRoutes(catalogue.current, query.mode) })),
+  ];
 }

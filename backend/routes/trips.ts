@@ -1,6 +1,7 @@
-import { getSeats, getTrip, listDayFares, searchTrips } from "@ttb/core/api/catalogue";
+import { getSeats, getTrip, listDayFares, searchJourneys, searchTrips } from "@ttb/core/api/catalogue";
 import type { Context } from "@/context";
 import { route, type Route } from "@/middleware/route";
+import { findJourneys } from "@/services/catalogue/journeys";
 import { listLowestFares } from "@/services/catalogue/otherDays";
 import { readSeatMap } from "@/services/catalogue/seatMap";
 import { describeTrip, findTrips } from "@/services/catalogue/trips";
@@ -11,5 +12,6 @@ export function tripRoutes(context: Context): Route[] {
     route(getSeats, ({ params }) => readSeatMap(context, params.id)),
     route(getTrip, ({ params }) => describeTrip(context, params.id)),
     route(listDayFares, async ({ query }) => ({ days: await listLowestFares(context, query) })),
+    route(searchJourneys, ({ query }) => findJourneys(context, query)),
   ];
 }

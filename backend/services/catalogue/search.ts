@@ -1,6 +1,7 @@
 import type { TripQuery } from "@ttb/core/api/catalogue";
 import { isSamePlace } from "@ttb/core/rules/places";
 import { dayNumberOf } from "@ttb/core/rules/time";
+import type { TripMode } from "@ttb/core/schemas/common";
 import type { Context } from "@/context";
 import { Problem } from "@/problem";
 import { readOccupancy, type Occupancy } from "@/services/inventory/occupancy";
@@ -13,6 +14,7 @@ import { dayIn } from "./zones";
 /** A query resolved against one snapshot. Days are calendar days at the origin, counted from 1970. */
 export interface Search {
   snapshot: Snapshot;
+  mode: TripMode;
   network: ModeNetwork;
   origins: CataloguePlace[];
   destinations: CataloguePlace[];
@@ -32,6 +34,7 @@ export function resolveSearch(snapshot: Snapshot, query: TripQuery, now: number 
   const [origins, destinations] = [places.within(from.id), places.within(to.id)];
   return {
     snapshot,
+    mode: query.mode,
     network,
     origins,
     destinations,

@@ -1,0 +1,77 @@
+import { entryOf } from "@/utils/entryOf";
+import { changeMsAfter, stopsNear, transferMs } from "./changeTimes";
+import type { Link } from "./network";
+import type { Search } from "./search";
+import type { CataloguePlace } from "./timetable";
+
+/** A link that leads towards the destination. */
+export interface Approach {
+  link: Link;
+  /** Getting from the stop of arrival to the link's own. */
+  transferMs: number;
+  /** Changing vehicles at the link's end; 0 at the destination. */
+  changeMs: number;
+  isLast: boolean;
+  /** The least time from the link's end to the destination. */
+  restMs: number;
+  /** All of it, if no vehicle were waited for. */
+  leastMs: number;
+}
+
+/** Which links can still reach a search's destination, and how soon at best. It knows nothing of clock times. */
+export class Approaches {
+  private readonly origins: Set<CataloguePlace>;
+  private readonly destinations: Set<CataloguePlace>;
+  private readonly withOneLeg = new Map<CataloguePlace, Approach[]>();
+  private readonly withTwoLegs = new Map<CataloguePlace, Approach[]>();
+
+  constructor(private readonly search: Search) {
+    this.origins = new Set(search.origins);
+    this.destinations = new Set(search.destinations);
+    const lastLinks = search.destinations.flatMap((stop) => search.network.arriving.get(stop) ?? []);
+    for (const link of lastLinks.filter(({ from }) => !this.destinations.has(from))) {
+      for (const stop of stopsNear(search.snapshot, link.from)) {
+        entryOf(this.withOneLeg, stop, () => []).push(this.approachBy(link, stop, 0)!);
+      }
+    }
+    for (const approaches of this.withOneLeg.values()) approaches.sort(quickestFirst);
+  }
+
+  /** For a traveller who got off at a stop and may take one or two more legs. Quickest first. */
+  after(stop: CataloguePlace, legsLeft: number): readonly Approach[] {
+    if (legsLeft === 1) return this.withOneLeg.get(stop) ?? [];
+    return entryOf(this.withTwoLegs, stop, () =>
+      stopsNear(this.search.snapshot, stop)
+        .filter((near) => !this.destinations.has(near))
+        .flatMap((near) => this.leaving(near, stop, 1))
+        .sort(quickestFirst),
+    );
+  }
+
+  /** The links that leave `stop`, for a traveller now at `arrival` who may take `legsAfter` more after this one. */
+  leaving(stop: CataloguePlace, arrival: CataloguePlace, legsAfter: number): Approach[] {
+    const approaches: Approach[] = [];
+    for (const link of this.search.network.leaving.get(stop)?.values() ?? []) {
+      const approach = this.approachBy(link, arrival, legsAfter);
+      if (approach) approaches.push(approach);
+    }
+    return approaches;
+  }
+
+  private approachBy(link: Link, arrival: CataloguePlace, legsAfter: number): Approach | undefined {
+    let [changeMs, restMs] = [0, 0];
+    const isLast = this.destinations.has(link.to);
+    if (!isLast) {
+      const next = this.origins.has(link.to) ? undefined : this.after(link.to, legsAfter)[0];
+      if (!next) return undefined;
+      changeMs = changeMsAfter(this.search.snapshot, this.search.mode, link);
+      restMs = changeMs + next.leastMs;
+    }
+    const transfer = transferMs(arrival, link.from);
+    return { link, transferMs: transfer, changeMs, isLast, restMs, leastMs: transfer + link.quickestMs + restMs };
+  }
+}
+
+function quickestFirst(a: Approach, b: Approach): number {
+  return a.leastMs - b.leastMs;
+}

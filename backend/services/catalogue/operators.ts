@@ -1,0 +1,42 @@
+import type { Mode } from "@ttb/core/schemas/common";
+import type { ListedOperator, Route } from "@ttb/core/schemas/operator";
+import { Problem } from "@/problem";
+import { entryOf } from "@/utils/entryOf";
+import { inBatches } from "@/utils/inBatches";
+import { oncePer } from "@/utils/oncePer";
+import { routeOf, RouteTally, type CityRoute } from "./cityRoutes";
+import type { Snapshot } from "./snapshot";
+
+const directoryOf = oncePer(async (snapshot: Snapshot) => {
+  const operators: ListedOperator[] = [];
+  for await (const batch of inBatches(snapshot.operators.values(), 20)) {
+    for (const operator of batch) {
+      // A carrier's record outlives its last service, but is no longer listed.
+      const sells = operator.mode === "car" || operator.mode === "tour" || snapshot.network.byOperator.has(operator.id);
+      if (sells) operators.push({ ...operator, routeCount: routesOf(snapshot, operator.id).length });
+    }
+  }
+  const { compare } = new Intl.Collator("en");
+  operators.sort((a, b) => compare(a.name, b.name));
+  return { operators, answers: new Map<Mode | undefined, Buffer>() };
+});
+
+/** Operators by name, as a JSON answer. */
+export async function findOperators(snapshot: Snapshot, mode?: Mode): Promise<Buffer> {
+  const { operators, answers } = await directoryOf(snapshot);
+  return entryOf(answers, mode, () =>
+    Buffer.from(JSON.stringify({ operators: operators.filter((operator) => !mode || operator.mode === mode) })),
+  );
+}
+
+export function describeOperator(snapshot: Snapshot, id: string): ListedOperator & { routes: Route[] } {
+  const operator = snapshot.operators.get(id);
+  if (!operator) throw new Problem("not_found", "There is no such operator.");
+  const size = (route: CityRoute): number => route.from.weight * route.to.weight;
+  const routes = routesOf(snapshot, id).sort((a, b) => size(b) - size(a) || b.from.weight - a.from.weight);
+  return { ...operator, routeCount: routes.length, routes: routes.map(routeOf) };
+}
+
+function routesOf({ places, network }: Snapshot, operatorId: string): CityRoute[] {
+  return new RouteTally(places).add(network.byOperator.get(operatorId) ?? []).all;
+}

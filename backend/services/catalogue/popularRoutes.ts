@@ -1,0 +1,52 @@
+import { kilometresBetween } from "@ttb/core/rules/places";
+import { DAY_MS } from "@ttb/core/rules/time";
+import type { TripMode } from "@ttb/core/schemas/common";
+import type { Route } from "@ttb/core/schemas/operator";
+import { entryOf } from "@/utils/entryOf";
+import { inBatches } from "@/utils/inBatches";
+import { oncePer } from "@/utils/oncePer";
+import { routeOf, RouteTally, type CityRoute } from "./cityRoutes";
+import type { Snapshot } from "./snapshot";
+
+const MOST_ROUTES = 10;
+/** Suburbs share their city's departures, but few people book a seat to one. */
+const TRUNK_KILOMETRES = 200;
+/** What is left of a route's standing for each route already chosen that shares a city, or starts in its country. */
+const SAME_CITY = 0.6;
+const SAME_COUNTRY = 0.7;
+
+const listsOf = oncePer<Snapshot, Map<string, Promise<Route[]>>>(() => new Map());
+
+export function findPopularRoutes(snapshot: Snapshot, mode: TripMode): Promise<Route[]> {
+  const today = Math.floor(Date.now() / DAY_MS);
+  return entryOf(listsOf(snapshot), `${mode} ${today}`, async () => {
+    const tally = new RouteTally(snapshot.places);
+    for await (const batch of inBatches(snapshot.network.services.values())) {
+      tally.add(
+        batch.filter(({ workings }) => workings.some((one) => one.pattern.mode === mode && one.days.last >= today)),
+      );
+    }
+    return pickVaried(tally.all).map(routeOf);
+  });
+}
+
+/** Frequent service between big places a fair way apart. Of a route's two directions, the one from the bigger place. */
+function standingOf({ from, to, services }: CityRoute): number {
+  const reach = Math.min(1, (kilometresBetween(from, to) + 1) / TRUNK_KILOMETRES);
+  return services * reach * (from.weight + 1) ** 0.4 * (to.weight + 1) ** 0.3;
+}
+
+function pickVaried(routes: CityRoute[]): CityRoute[] {
+  let rivals = routes.map((route) => ({ route, standing: standingOf(route) }));
+  const picked: CityRoute[] = [];
+  while (picked.length < MOST_ROUTES && rivals.length > 0) {
+    const { route: best } = rivals.reduce((a, b) => (b.standing > a.standing ? b : a));
+    picked.push(best);
+    rivals = rivals.flatMap(({ route, standing }) => {
+      const shared = [route.from, route.to].filter((end) => end === best.from || end === best.to).length;
+      const country = route.from.countryCode === best.from.countryCode ? SAME_COUNTRY : 1;
+      return shared === 2 ? [] : { route, standing: standing * SAME_CITY ** shared * country };
+    });
+  }
+  return picked;
+}
