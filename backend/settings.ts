@@ -1,9 +1,9 @@
 import path from "node:path";
-import { fileURLToPath } from "node:url";
 import { z } from "zod";
 import type { DatabaseLocation } from "@/db/database";
 import { networkUrl } from "@/utils/addresses";
 import { UsageError } from "@/utils/usageError";
+import { WEB_DIR } from "@/utils/webDir";
 
 export interface GatewaySettings {
   url: string;
@@ -32,8 +32,6 @@ export interface Settings {
 export type Variables = Record<string, string | undefined>;
 
 const HOLD_SECONDS = 600;
-/** Right from backend/ and from the bundle in dist/ alike. */
-const WEB_DIR = fileURLToPath(new URL("../dist/web", import.meta.url));
 
 const whole = (min: number, max: number) => z.coerce.number().int().min(min).max(max);
 const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));

@@ -1,8 +1,10 @@
+#!/usr/bin/env node
 import { Command } from "commander";
 import { isDatabaseOutage } from "@/db/errors";
 import { UsageError } from "@/utils/usageError";
 import { version } from "../../package.json";
 import { addAuditCommands } from "./audit";
+import { addBackupCommands } from "./backup";
 import { addDemoCommand } from "./demo";
 import { addGatewayCommands } from "./gateway";
 import { addImportCommands } from "./import";
@@ -18,6 +20,7 @@ addServeCommand(program);
 addImportCommands(program);
 addAuditCommands(program);
 addGatewayCommands(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import type { EmbeddedEngine } from "./embedded";
 import type { AccountTables } from "./tables/accounts";
 import type { BookingTables } from "./tables/booking";
 import type { CatalogueTables } from "./tables/catalogue";
@@ -11,7 +12,7 @@ export type Tables = PlatformTables & AccountTables & CatalogueTables & RentalTa
 /** The database or a transaction on it. Names are camelCase here and snake_case in SQL. */
 export type Db = Kysely<Tables>;
 
-export type DatabaseLocation = { url: string; poolSize: number } | { folder: string };
+export type DatabaseLocation = { url: string; poolSize: number } | { folder: string; backup?: Blob };
 
 const { INT8, NUMERIC, DATE } = pg.types.builtins;
 const types = new pg.TypeOverrides();
@@ -23,8 +24,8 @@ types.setTypeParser(DATE, String);
 export class Database extends Kysely<Tables> {
   constructor(
     readonly pool: pg.Pool,
-    readonly embedded: boolean,
-    private readonly closeEngine?: () => Promise<void>,
+    /** Undefined on PostgreSQL. */
+    readonly engine?: EmbeddedEngine,
   ) {
     super({
       dialect: new PostgresDialect({ pool }),
@@ -32,22 +33,26 @@ export class Database extends Kysely<Tables> {
     });
   }
 
+  get embedded(): boolean {
+    return this.engine !== undefined;
+  }
+
   async close(): Promise<void> {
     await this.pool.end();
-    await this.closeEngine?.();
+    await this.engine?.close();
   }
 }
 
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {
   if ("url" in location) {
     const config = { connectionString: location.url, max: location.poolSize, keepAlive: true };
-    return new Database(createPool({ ...config, connectionTimeoutMillis: 10_000 }), false);
+    return new Database(createPool({ ...config, connectionTimeoutMillis: 10_000 }));
   }
   // Loaded on demand, which saves a process on PostgreSQL the memory.
   const { openEmbedded } = await import("./embedded");
-  const { config, close } = await openEmbedded(location.folder);
+  const engine = await openEmbedded(location.folder, location.backup);
   // An import holds the only connection for as long as it takes, so others wait longer.
-  return new Database(createPool({ ...config, connectionTimeoutMillis: 30_000 }), true, close);
+  return new Database(createPool({ ...engine.config, connectionTimeoutMillis: 30_000 }), engine);
 }
 
 function createPool(config: pg.PoolConfig): pg.Pool {

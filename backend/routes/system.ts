@@ -1,8 +1,9 @@
 import type { Endpoint } from "@ttb/core/api/endpoint";
-import { getConfig, getHealth, getLiveness, getMetrics, getOpenApi } from "@ttb/core/api/system";
+import { getBackup, getConfig, getHealth, getLiveness, getMetrics, getOpenApi } from "@ttb/core/api/system";
 import type { Context } from "@/context";
 import type { Metrics } from "@/middleware/metrics";
 import { route, type Route } from "@/middleware/route";
+import { takeBackup } from "@/services/backup";
 import { checkReadiness } from "@/services/readiness";
 import { describeApi } from "./openapi";
 
@@ -18,6 +19,7 @@ export function systemRoutes(context: Context, metrics: Metrics, mounted: () => 
       phoneSignIn: senders.phone !== undefined,
     })),
     route(getOpenApi, () => (description ??= JSON.stringify(describeApi(mounted(), settings.publicUrl)))),
+    route(getBackup, () => takeBackup(context.db)),
     route(getMetrics, () => metrics.registry.metrics()),
   ];
 }

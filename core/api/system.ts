@@ -44,6 +44,15 @@ export const getMetrics = endpoint({
   produces: "text/plain; version=0.0.4; charset=utf-8",
 });
 
+export const getBackup = endpoint({
+  method: "get",
+  path: "/admin/backup",
+  summary: "A backup of the embedded database. Other calls wait while it is taken",
+  access: "admin",
+  status: 200,
+  produces: "application/gzip",
+});
+
 const partnerSchema = z.object({
   id: idSchema,
   name: z.string().trim().min(1).max(100),
