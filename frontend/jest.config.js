@@ -5,7 +5,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid))",
     "/node_modules/@react-native/babel-preset/",
   ],
 });

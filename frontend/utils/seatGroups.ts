@@ -3,7 +3,7 @@ import type { Seat, SeatMap } from "@ttb/core/schemas/seat";
 
 // Distances are in seat widths. Side by side is closest, then across the aisle, then the next row.
 const AISLE = 0.6;
-const ROW = 1.8;
+const ROW = 2.2;
 const SECTION = 500;
 /** Accessible seats are left to those who ask for them, unless nothing else is free. */
 const ACCESSIBLE_COST = 50;
@@ -22,6 +22,16 @@ const drawback = ({ seat }: Spot): number =>
 
 const cost = (group: Spot[]): number => sum(group.map((a) => drawback(a) + sum(group.map((b) => distance(a, b)))));
 
+/** Adds, one at a time, the spot that is closest to those already taken. */
+function growFrom(anchor: Spot, spots: Spot[], size: number): Spot[] {
+  const group = [anchor];
+  const pull = (spot: Spot): number => drawback(spot) + sum(group.map((member) => distance(member, spot)));
+  while (group.length < size) {
+    group.push(spots.filter((spot) => !group.includes(spot)).reduce((a, b) => (pull(b) < pull(a) ? b : a)));
+  }
+  return group;
+}
+
 /** The free seats that keep a party closest together, nearest the front. Empty when too few are free. */
 export function bestGroup({ seats, sections }: SeatMap, size: number): Seat[] {
   const spots = sections.flatMap((section, index) =>
@@ -36,8 +46,7 @@ export function bestGroup({ seats, sections }: SeatMap, size: number): Seat[] {
   if (spots.length < size) return [];
 
   const groups = spots.map((anchor) => {
-    const pull = (spot: Spot): number => distance(anchor, spot) + drawback(spot);
-    const group = [...spots].sort((a, b) => pull(a) - pull(b)).slice(0, size);
+    const group = growFrom(anchor, spots, size);
     // Rounded, so that equal groups tie and the front one wins.
     return { group, cost: Math.round(cost(group) * 100) };
   });

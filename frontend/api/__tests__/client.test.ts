@@ -1,0 +1,49 @@
+import { getHold, getPoints } from "@ttb/core/api/booking";
+import { AxiosError } from "axios";
+import { useSession } from "@/stores/session";
+import { answerCalls, problem } from "@/testing/answerCalls";
+import { call, onUnauthorized } from "../client";
+import { useReachability } from "../reachability";
+import { serverNow } from "../serverClock";
+
+const failWith = (code) => () => {
+  throw new AxiosError("", code);
+};
+
+beforeEach(() => useSession.getState().signIn("first", { id: "user" }));
+
+it("sends both tokens, keeps an id inside its path segment, and learns the server's clock", async () => {
+  const calls = answerCalls({ "get /holds/a%2Fb": () => [200, { serverTime: "2031-05-01T12:00:00Z" }] });
+  await call(getHold, { params: { id: "a/b" } }, { holdToken: "hold" });
+  expect(calls[0].headers.toJSON()).toMatchObject({ Authorization: "Bearer first", "X-Hold-Token": "hold" });
+  expect(new Date(serverNow()).toISOString()).toMatch(/^2031-05-01/);
+});
+
+it("drops a refused token and keeps the user", async () => {
+  const listener = jest.fn();
+  const stop = onUnauthorized(listener);
+  answerCalls({ "get /points": () => problem(401, "unauthorized") });
+  await expect(call(getPoints, {})).rejects.toMatchObject({ code: "unauthorized" });
+  stop();
+  expect(useSession.getState()).toMatchObject({ token: null, user: { id: "user" } });
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it("keeps a newer session when an older token is refused late", async () => {
+  answerCalls({ "get /points": () => problem(401, "unauthorized") });
+  const pending = call(getPoints, {});
+  useSession.getState().signIn("second", { id: "user" });
+  await expect(pending).rejects.toThrow();
+  expect(useSession.getState().token).toBe("second");
+});
+
+it("tells a slow server from an unreachable one, and from a proxy's error page", async () => {
+  const outcome = async (answer) => {
+    answerCalls({ "get /points": answer });
+    const { code } = await call(getPoints, {}).catch((error) => error);
+    return [code, useReachability.getState().answering];
+  };
+  expect(await outcome(failWith(AxiosError.ETIMEDOUT))).toEqual(["timeout", true]);
+  expect(await outcome(failWith(AxiosError.ERR_NETWORK))).toEqual(["offline", false]);
+  expect(await outcome(() => [502, "<html>"])).toEqual(["unavailable", true]);
+});
