@@ -1,0 +1,78 @@
+import type { ImportError, ImportWarning } from "@ttb/core/api/imports";
+
+export interface Position {
+  file: string;
+  row?: number | null;
+  column?: string | null;
+}
+
+/** A fault after which reading on is pointless. */
+export class Refusal extends Error {
+  constructor(
+    readonly at: Position,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** A value that cannot be read. Whoever reads the row adds the position. */
+export class BadValue extends Error {}
+
+const MOST_ERRORS = 1000;
+const MOST_WARNINGS_PER_FILE = 200;
+
+/** Collects an import's errors and warnings, so that they are all reported at once. */
+export class Findings {
+  readonly errors: ImportError[] = [];
+  readonly warnings: ImportWarning[] = [];
+  private readonly warningCounts = new Map<string, number>();
+  private readonly said = new Set<string>();
+
+  get failed(): boolean {
+    return this.errors.length > 0;
+  }
+
+  error(at: Position, message: string): void {
+    if (this.errors.length >= MOST_ERRORS) {
+      throw new Refusal({ file: at.file }, `Stopped after ${MOST_ERRORS} errors. Mend these and try again.`);
+    }
+    this.errors.push(errorAt(at, message));
+  }
+
+  /** The same warning is given once, at the first row that has it. */
+  warn({ file, row = null }: Position, message: string): void {
+    const count = this.warningCounts.get(file) ?? 0;
+    if (count > MOST_WARNINGS_PER_FILE || this.said.has(message)) return;
+    this.said.add(message);
+    this.warningCounts.set(file, count + 1);
+    const isLast = count === MOST_WARNINGS_PER_FILE;
+    this.warnings.push({ file, row, message: isLast ? "Further warnings on this file are left out." : message });
+  }
+
+  /** Gives undefined, and keeps the error, where `read` meets a bad value. */
+  attempt<T>(at: Position, read: () => T): T | undefined {
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof BadValue)) throw error;
+      this.error(at, error.message);
+      return undefined;
+    }
+  }
+}
+
+export function errorAt({ file, row = null, column = null }: Position, message: string): ImportError {
+  return { file, row, column, message };
+}
+
+/** A value from the file, made short and safe for a message in a terminal. */
+export function quoted(value: string | number): string {
+  const text = String(value);
+  return JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+}
+
+export function listed(items: readonly string[], most = 6): string {
+  const rest = items.length - most;
+  return items.slice(0, most).join(", ") + (rest > 0 ? ` and ${rest} more` : "");
+}

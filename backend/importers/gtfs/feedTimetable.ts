@@ -1,0 +1,118 @@
+import type { TripMode } from "@ttb/core/schemas/common";
+import type { Operator } from "@ttb/core/schemas/operator";
+import { foldName } from "@/services/catalogue/foldName";
+import { digest, operatorIdOf } from "@/services/catalogue/ids";
+import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
+import type { Service } from "@/services/catalogue/timetable";
+import { entryOf } from "@/utils/entryOf";
+import { lastDateOf } from "../calendars";
+import { groupBy } from "../collections";
+import { quoted, Refusal, type Findings, type Position } from "../findings";
+import type { ImportJob, Reading } from "../job";
+import { FEED_LIMITS } from "../limits";
+import { matches } from "../profile/matching";
+import type { Profile } from "../profile/schema";
+import { callsOf } from "./calls";
+import { warnOfEndings, warnOfTwins } from "./doubts";
+import { modeOf, type Feed, type FeedAgency, type FeedTrip } from "./feed";
+import { FeedFares } from "./feedFares";
+import { PatternMaker, type SoldTrip } from "./patterns";
+import { servicesOf, type Departure } from "./services";
+import { StopPlaces } from "./stopPlaces";
+
+export interface FeedRules {
+  profile: Profile;
+  /** What tells this feed from others: the profile's id or, where the defaults stand in for a profile, its agencies. */
+  identity: "profile" | "agencies";
+  known: PlaceDirectory;
+  today: string;
+}
+
+export async function feedTimetable(feed: Feed, rules: FeedRules, job: ImportJob): Promise<Reading> {
+  const { profile, known, today } = rules;
+  const { findings } = job;
+  const { source, prefix } = identityOf(feed, rules);
+  const places = new StopPlaces({ prefix, profile, known, feedZone: feed.timeZone });
+  const feedFares = new FeedFares(profile.feed.useFares ? feed.fares : [], findings);
+  const patterns = new PatternMaker(profile, feed.timeZone, places, feedFares);
+  const operators = new Map<string, Operator>();
+  const departures: Departure[] = [];
+
+  await job.each("Pricing trips", feed.trips, (trip) => {
+    const sold = soldTripOf(trip, profile, findings);
+    if (!sold) return;
+    const pattern = patterns.patternOf(sold);
+    if (pattern.fares.length === 0) {
+      const message = `Route ${quoted(trip.route.id)} has trips with no fare between any two stops, which are left out.`;
+      return findings.warn({ file: "trips.txt", row: trip.row }, message);
+    }
+    const { agency } = trip.route;
+    const operator = entryOf(operators, `${sold.mode} ${agency.id}`, () => operatorOf(agency, sold.mode, profile));
+    const start = sold.calls[0]!.depart;
+    // A frequency times the trip's first stop, which need not be its first call.
+    const starts = trip.starts ? [...trip.starts].map((each) => each + start - trip.stopTimes[0]!.depart!) : [start];
+    for (const each of starts) {
+      departures.push({ trip, operatorId: operator.id, schedule: { pattern, start: each, calendar: trip.calendar } });
+    }
+    if (departures.length > FEED_LIMITS.departures) {
+      throw new Refusal({ file: "trips.txt" }, `The feed is over the limit of ${FEED_LIMITS.departures} departures.`);
+    }
+  });
+  if (departures.length === 0) throw new Refusal({ file: "trips.txt" }, "The feed has no trip that can be sold.");
+  warnOfEndings(departures, today, findings);
+  if (profile.feed.warnOfTwins) warnOfTwins(departures, findings);
+
+  const services: Service[] = [];
+  const origins = new Map<string, Position>();
+  const byNumber = groupBy(departures, ({ operatorId, trip }) => operatorId + trip.number);
+  await job.each("Numbering services", [...byNumber.values()], (sameNumber) => {
+    for (const { service, trip } of servicesOf(sameNumber)) {
+      services.push(service);
+      origins.set(service.id, { file: "trips.txt", row: trip.row });
+    }
+  });
+
+  const stops = new Map<string, string>();
+  const mainMode = departures[0]!.schedule.pattern.mode;
+  await job.each("Placing stops", feed.stops, (stop) => stops.set(stop.id, places.placeOf(stop, mainMode).id));
+  return {
+    timetable: { source, replaces: "source", places: places.created, operators: [...operators.values()], services },
+    stops,
+    origins,
+  };
+}
+
+function identityOf(feed: Feed, { profile, identity }: FeedRules): { source: string; prefix: string } {
+  if (identity === "profile") return { source: `profile:${profile.id}`, prefix: profile.id };
+  const agencies = digest(
+    feed.agencies
+      .map(({ name }) => foldName(name))
+      .sort()
+      .join(),
+    8,
+  );
+  return { source: `gtfs:${agencies}`, prefix: `gtfs.${agencies}` };
+}
+
+function soldTripOf(trip: FeedTrip, profile: Profile, findings: Findings): SoldTrip | undefined {
+  const { route, calendar } = trip;
+  const isExcluded = (calls?: SoldTrip["calls"]): boolean =>
+    profile.feed.notSold.some((match) => matches(match, trip, calls));
+  // Asked before and after reading the times, so that a route that is not sold raises no warnings.
+  if (isExcluded() || lastDateOf(calendar) === "") return undefined;
+  const calls = callsOf(trip, profile.feed, findings);
+  if (!calls || isExcluded(calls)) return undefined;
+  const mode = modeOf(route);
+  const kind = profile.kinds.find(({ match }) => matches(match, trip, calls));
+  if (mode && kind) return { trip, mode, kind, calls };
+  const reason = mode ? "has trips that match no kind in the profile" : "is not a bus, train or ferry";
+  findings.warn({ file: "routes.txt", row: route.row }, `Route ${quoted(route.id)} ${reason}, and is not sold.`);
+  return undefined;
+}
+
+function operatorOf(agency: FeedAgency, mode: TripMode, { operator, terms }: Profile): Operator {
+  const { name, names } = operator ?? agency;
+  const { cancelPolicy, cancelCutoffHours } = terms;
+  const contact = operator?.contact ?? agency.contact;
+  return { id: operatorIdOf(name, mode), name, names, mode, logoUrl: null, contact, cancelPolicy, cancelCutoffHours };
+}

@@ -1,0 +1,49 @@
+import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
+import { todayIn } from "@/services/catalogue/zones";
+import { BUILT_IN_PROFILES, builtInProfile } from "../builtInProfiles";
+import { quoted, Refusal } from "../findings";
+import type { ImportJob, Reading, UploadedFile } from "../job";
+import { readProfile } from "../profile/readProfile";
+import { feedTimetable } from "./feedTimetable";
+import { extendCalendars } from "./readCalendars";
+import { readFeed } from "./readFeed";
+import { FeedTables } from "./tables";
+
+export interface GtfsInput {
+  files: readonly UploadedFile[];
+  /** A file, or the name of a built-in one. */
+  profile?: UploadedFile | string;
+  extendUntil?: string;
+  /** Only the demo sells on indicative seats and fares. */
+  demo: boolean;
+  known: PlaceDirectory;
+}
+
+/** Gives undefined where the job's findings have errors. */
+export async function readGtfs(input: GtfsInput, job: ImportJob): Promise<Reading | undefined> {
+  const { profile: named = "basic", extendUntil, demo, known } = input;
+  const file = typeof named === "string" ? await builtInProfile(named) : named;
+  if (!file) {
+    const message = `There is no built-in profile ${quoted(String(named))}, only ${BUILT_IN_PROFILES.join(" and ")}.`;
+    throw new Refusal({ file: "profile" }, message);
+  }
+  const profile = readProfile(file, job.findings);
+  if (profile?.indicative && !demo) {
+    const fault = input.profile
+      ? "This profile's fares are indicative"
+      : "Without a profile, seats and fares are indicative";
+    const advice =
+      "Write one out with `ttb import profile`, enter the real seats and fares, and set indicative to false.";
+    throw new Refusal({ file: file.name, column: "indicative" }, `${fault}, which only the demo sells. ${advice}`);
+  }
+  const feed = await readFeed(await FeedTables.open(input.files, job));
+  if (!profile || job.findings.failed) return undefined;
+
+  if (extendUntil) extendCalendars(feed.trips, extendUntil);
+  // Feeds that share the defaults must not replace one another.
+  const identity = named === "basic" ? "agencies" : "profile";
+  if (identity === "agencies") {
+    job.findings.warn({ file: file.name }, "With no profile, seats are indicative, as are fares that the feed lacks.");
+  }
+  return feedTimetable(feed, { profile, identity, known, today: todayIn(feed.timeZone) }, job);
+}

@@ -1,0 +1,39 @@
+import { serviceIdOf } from "@/services/catalogue/ids";
+import type { Schedule, Service } from "@/services/catalogue/timetable";
+import { sharedDate } from "../calendars";
+import type { FeedTrip } from "./feed";
+
+export interface Departure {
+  trip: FeedTrip;
+  operatorId: string;
+  schedule: Schedule;
+}
+
+/** Comparing calendars costs the square of their count, and a number used more often than this names a line. */
+const MOST_SCHEDULES = 400;
+
+/**
+ * The services of the departures that share an operator and a number. Where they never run on the same day they are
+ * one service, which keeps its sold seats when the next edition changes its trip ids.
+ */
+export function servicesOf(departures: readonly Departure[]): { service: Service; trip: FeedTrip }[] {
+  const serviceOf = (key: string, parts: readonly Departure[]): { service: Service; trip: FeedTrip } => {
+    const { operatorId, trip } = parts[0]!;
+    const schedules = parts.map(({ schedule }) => schedule);
+    return { trip, service: { id: serviceIdOf(operatorId, key), operatorId, number: trip.number, schedules } };
+  };
+  const isOneVehicle =
+    departures.length <= MOST_SCHEDULES &&
+    departures.every(
+      ({ trip }, index) =>
+        !trip.starts && departures.slice(0, index).every((other) => !sharedDate(trip.calendar, other.trip.calendar)),
+    );
+  if (isOneVehicle) {
+    const inOrder = departures.toSorted((a, b) => (a.trip.id < b.trip.id ? -1 : 1));
+    return [serviceOf(departures[0]!.trip.number, inOrder)];
+  }
+  return departures.map((departure) => {
+    const { trip, schedule } = departure;
+    return serviceOf(["trip", trip.id, trip.starts ? schedule.start : ""].join("\n"), [departure]);
+  });
+}

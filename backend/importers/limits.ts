@@ -1,0 +1,22 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const FEED_LIMITS = {
+  bytes: 95 * MEGABYTE,
+  unpackedBytes: 250 * MEGABYTE,
+  rows: 3_000_000,
+  departures: 200_000,
+  stopPairs: 3_000_000,
+} as const;
+
+export const SHEET_LIMITS = { bytes: 30 * MEGABYTE, unpackedBytes: 150 * MEGABYTE, rows: 200_000 } as const;
+
+export const PROFILE_BYTES = MEGABYTE;
+export const MOST_ZIP_ENTRIES = 1000;
+export const MOST_STOPS = 200;
+export const MOST_SEATS = 3000;
+export const MOST_NAME_LENGTH = 200;
+export const MOST_SERVICE_DAYS = 7;
+
+export function megabytes(bytes: number): string {
+  return `${Math.round(bytes / MEGABYTE)} MB`;
+}
