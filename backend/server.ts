@@ -7,7 +7,7 @@ import { settleInstallation } from "@/db/platform/installation";
 import { exclusively } from "@/db/platform/locks";
 import type { Mode } from "@/db/tables/platform";
 import { bookingJobs } from "@/jobs/booking";
-import { startJobs } from "@/jobs/runner";
+import { startJobs, type Job } from "@/jobs/runner";
 import { upkeepJobs } from "@/jobs/upkeep";
 import { listen } from "@/listener";
 import type { Log } from "@/log";
@@ -28,6 +28,7 @@ export interface Edition {
   credentials(site: { url: string; publicUrl: string; secret: string }): Pick<Settings, "adminToken" | "gateway">;
   senders(db: Database): Senders;
   seed?(context: Context): Promise<void>;
+  jobs?: Job[];
   additions?(context: Context): Promise<Additions>;
 }
 
@@ -78,7 +79,7 @@ export async function startServer(env: Environment, edition: Edition, log: Log):
     await catalogue.refresh();
     const { app, endpoints } = createApp(context, (await edition.additions?.(context)) ?? {});
     listener.open(app);
-    closers.push(startJobs(context, [...bookingJobs, ...upkeepJobs]));
+    closers.push(startJobs(context, [...bookingJobs, ...upkeepJobs, ...(edition.jobs ?? [])]));
     return { url, context, endpoints, stop };
   } catch (error) {
     await stop();

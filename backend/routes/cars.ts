@@ -1,6 +1,14 @@
+import { listCars, loadCars, searchCars, withdrawCar } from "@ttb/core/api/rentals";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { findCars } from "@/services/rentals/cars";
+import { listingsOf, saveCars, withdrawListing } from "@/services/rentals/listings";
 
-export function carRoutes(_context: Context): Route[] {
-  return [];
+export function carRoutes(context: Context): Route[] {
+  return [
+    route(searchCars, async ({ query }) => ({ cars: await findCars(context, query) })),
+    route(loadCars, async ({ body }) => ({ cars: await saveCars(context, body) })),
+    route(listCars, ({ query }) => ({ cars: listingsOf(context.catalogue.current.stock.cars, query.operatorId) })),
+    route(withdrawCar, ({ params }) => withdrawListing(context, "car", params.id)),
+  ];
 }

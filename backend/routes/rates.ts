@@ -1,6 +1,11 @@
+import { getDisplayRates, publishDisplayRates } from "@ttb/core/api/rates";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { currentRates, publishRates } from "@/services/displayRates";
 
-export function rateRoutes(_context: Context): Route[] {
-  return [];
+export function rateRoutes(context: Context): Route[] {
+  return [
+    route(getDisplayRates, async () => ({ rates: await currentRates(context) })),
+    route(publishDisplayRates, async ({ body }) => ({ rates: await publishRates(context, body) })),
+  ];
 }

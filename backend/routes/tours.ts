@@ -1,6 +1,15 @@
+import { getTour, listTours, loadTours, searchTours, withdrawTour } from "@ttb/core/api/rentals";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { findTours, readTour } from "@/services/rentals/tours";
+import { listingsOf, saveTours, withdrawListing } from "@/services/rentals/listings";
 
-export function tourRoutes(_context: Context): Route[] {
-  return [];
+export function tourRoutes(context: Context): Route[] {
+  return [
+    route(searchTours, async ({ query }) => ({ tours: await findTours(context, query) })),
+    route(getTour, ({ params }) => readTour(context, params.id)),
+    route(loadTours, async ({ body }) => ({ tours: await saveTours(context, body) })),
+    route(listTours, ({ query }) => ({ tours: listingsOf(context.catalogue.current.stock.tours, query.operatorId) })),
+    route(withdrawTour, ({ params }) => withdrawListing(context, "tour", params.id)),
+  ];
 }

@@ -10,6 +10,19 @@ export const displayRatesSchema = z.object({
 
 export type DisplayRates = z.infer<typeof displayRatesSchema>;
 
+export const publishDisplayRates = endpoint({
+  method: "put",
+  path: "/admin/rates",
+  summary: "Publish the rates for approximate prices",
+  access: "admin",
+  status: 200,
+  body: displayRatesSchema.refine((rates) => rates.perRinggit.MYR === 1, {
+    path: ["perRinggit", "MYR"],
+    message: "A ringgit is one ringgit",
+  }),
+  response: z.object({ rates: displayRatesSchema }),
+});
+
 export const getDisplayRates = endpoint({
   method: "get",
   path: "/rates",

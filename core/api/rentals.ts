@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { carSchema } from "../schemas/car";
 import { dateSchema, idParams, idSchema, localDateTimeSchema, partySizeQuery } from "../schemas/common";
+import {
+  carListingSchema,
+  carLoadSchema,
+  tourListingSchema,
+  tourLoadSchema,
+  withdrawalSchema,
+} from "../schemas/listing";
 import { tourSchema } from "../schemas/tour";
 import { endpoint } from "./endpoint";
 
@@ -37,4 +44,64 @@ export const getTour = endpoint({
   status: 200,
   params: idParams,
   response: tourSchema,
+});
+
+export const loadCars = endpoint({
+  method: "put",
+  path: "/admin/cars",
+  summary: "Add or change one company's car offers, all or none",
+  access: "admin",
+  status: 200,
+  body: carLoadSchema,
+  response: z.object({ cars: z.array(carListingSchema) }),
+});
+
+export const listCars = endpoint({
+  method: "get",
+  path: "/admin/cars",
+  summary: "The car offers on sale",
+  access: "admin",
+  status: 200,
+  query: z.object({ operatorId: idSchema.optional() }),
+  response: z.object({ cars: z.array(carListingSchema) }),
+});
+
+export const withdrawCar = endpoint({
+  method: "delete",
+  path: "/admin/cars/:id",
+  summary: "Stop selling a car offer. Its bookings stand",
+  access: "admin",
+  status: 200,
+  params: idParams,
+  response: withdrawalSchema,
+});
+
+export const loadTours = endpoint({
+  method: "put",
+  path: "/admin/tours",
+  summary: "Add or change one company's tours, all or none",
+  access: "admin",
+  status: 200,
+  body: tourLoadSchema,
+  response: z.object({ tours: z.array(tourListingSchema) }),
+});
+
+export const listTours = endpoint({
+  method: "get",
+  path: "/admin/tours",
+  summary: "The tours on sale",
+  access: "admin",
+  status: 200,
+  query: z.object({ operatorId: idSchema.optional() }),
+  response: z.object({ tours: z.array(tourListingSchema) }),
+});
+
+export const withdrawTour = endpoint({
+  method: "delete",
+  path: "/admin/tours/:id",
+  summary: "Stop selling a tour. Its bookings stand",
+  access: "admin",
+  status: 200,
+  params: idParams,
+  response: withdrawalSchema,
 });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { currencySchema, dateTimeSchema, idSchema, minorSchema, namesSchema } from "./common";
+import { currencySchema, dateTimeSchema, idSchema, languageSchema, minorSchema, namesSchema } from "./common";
 import { cancelTermsSchema } from "./operator";
 import { placeNameSchema } from "./place";
 
@@ -17,7 +17,7 @@ export const tourSchema = z.object({
   titles: namesSchema,
   /** The itinerary, a line for each step. */
   description: z.string(),
-  descriptions: namesSchema,
+  descriptions: z.partialRecord(languageSchema, z.string().min(1).max(4000)),
   /** The app translates guide, transport, lunch, dinner, snacks, water, tickets, equipment and insurance. */
   included: z.array(z.string()),
   durationHours: z.number(),

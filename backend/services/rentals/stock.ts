@@ -1,10 +1,28 @@
+import type { CarListing, TourListing } from "@ttb/core/schemas/listing";
 import type { Db } from "@/db/database";
+import { selectListings } from "@/db/rentals/listings";
+import { entryOf } from "@/utils/entryOf";
 
+/** The car offers and tours on sale. */
 export interface Stock {
-  /** The number of offers at each place. */
-  served: Record<"car" | "tour", ReadonlyMap<string, number>>;
+  cars: ReadonlyMap<string, CarListing>;
+  tours: ReadonlyMap<string, TourListing>;
+  /** Cars by their pickup place, and tours by their city. */
+  served: { car: ReadonlyMap<string, CarListing[]>; tour: ReadonlyMap<string, TourListing[]> };
 }
 
-export async function loadStock(_db: Db): Promise<Stock> {
-  return { served: { car: new Map(), tour: new Map() } };
+export async function loadStock(db: Db): Promise<Stock> {
+  const cars = await selectListings(db, "car");
+  const tours = await selectListings(db, "tour");
+  return {
+    cars: new Map(cars.map((car) => [car.id, car])),
+    tours: new Map(tours.map((tour) => [tour.id, tour])),
+    served: { car: groupBy(cars, (car) => car.pickupPlaceId), tour: groupBy(tours, (tour) => tour.cityPlaceId) },
+  };
+}
+
+function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) entryOf(groups, keyOf(item), () => []).push(item);
+  return groups;
 }
