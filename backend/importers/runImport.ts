@@ -6,7 +6,7 @@ import { errorAt, Refusal } from "./findings";
 import type { ImportJob, Reading } from "./job";
 import { checkOwnership } from "./ownership";
 
-export type Reader = (catalogue: Snapshot) => Promise<Reading | undefined>;
+export type Reader = (catalogue: Snapshot, job: ImportJob) => Promise<Reading | undefined>;
 
 /** Reads the input and, where it has no errors, puts it in the catalogue. Faults of the input are never thrown. */
 export async function runImport(
@@ -20,7 +20,7 @@ export async function runImport(
   let result: ApplyResult | undefined;
   try {
     await context.catalogue.refresh();
-    reading = await read(context.catalogue.current);
+    reading = await read(context.catalogue.current, job);
     if (reading && !job.findings.failed) checkOwnership(reading, context.catalogue.current, job.findings);
     if (reading && !job.findings.failed) {
       const onProgress = (done: number, total: number): void => job.onProgress({ step: "Saving", done, total });

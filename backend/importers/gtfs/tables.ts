@@ -4,30 +4,8 @@ import { quoted, Refusal, type Findings, type Position } from "../findings";
 import type { ImportJob, UploadedFile } from "../job";
 import { FEED_LIMITS } from "../limits";
 import { isZip, readZip } from "../zip";
+import { isFeedFile, REQUIRED_TABLES, TABLES, type TableName } from "./files";
 import type { Parser } from "./values";
-
-/** The files that selling needs, each with the columns that it must have. */
-const TABLES = {
-  "agency.txt": ["agency_name", "agency_timezone"],
-  "stops.txt": ["stop_id", "stop_name", "stop_lat", "stop_lon"],
-  "routes.txt": ["route_id", "route_type"],
-  "trips.txt": ["route_id", "service_id", "trip_id"],
-  "stop_times.txt": ["trip_id", "arrival_time", "departure_time", "stop_id", "stop_sequence"],
-  "calendar.txt": ["service_id", "start_date", "end_date"],
-  "calendar_dates.txt": ["service_id", "date", "exception_type"],
-  "frequencies.txt": ["trip_id", "start_time", "end_time", "headway_secs"],
-  "fare_attributes.txt": ["fare_id", "price", "currency_type"],
-  "fare_rules.txt": ["fare_id"],
-  "translations.txt": [],
-} satisfies Record<string, string[]>;
-
-type TableName = keyof typeof TABLES;
-
-const REQUIRED: TableName[] = ["agency.txt", "stops.txt", "routes.txt", "trips.txt", "stop_times.txt"];
-
-export function isFeedFile(path: string): boolean {
-  return Object.hasOwn(TABLES, posix.basename(path));
-}
 
 export class FeedRow {
   constructor(
@@ -95,7 +73,7 @@ export class FeedTables {
       else if (isFeedFile(upload.name)) keep(upload);
       else throw new Refusal({ file: upload.name }, "This is not a GTFS feed. Give a zip, or a folder of .txt files.");
     }
-    const missing = REQUIRED.filter((file) => !files.has(file));
+    const missing = REQUIRED_TABLES.filter((file) => !files.has(file));
     if (!files.has("calendar.txt") && !files.has("calendar_dates.txt")) missing.push("calendar.txt");
     if (missing[0]) throw new Refusal({ file: missing[0] }, `The feed lacks ${missing.join(", ")}.`);
     return new FeedTables(files, job);

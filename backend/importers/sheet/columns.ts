@@ -1,0 +1,58 @@
+import { closest, distance } from "fastest-levenshtein";
+import { foldName } from "@/services/catalogue/foldName";
+import { quoted, type Findings, type Position } from "../findings";
+
+// prettier-ignore
+export const REQUIRED_COLUMNS = [
+  "operator", "service", "from", "to", "departs", "arrives", "days", "valid_from", "valid_to",
+  "class", "layout", "seats", "fare", "currency",
+] as const;
+
+// prettier-ignore
+export const OPTIONAL_COLUMNS = [
+  "mode", "child_fare", "except", "cancel_policy", "cancel_cutoff_hours", "amenities", "boarding", "contact",
+  "from_city", "from_lat", "from_lng", "to_city", "to_lat", "to_lng",
+] as const;
+
+export type Column = (typeof REQUIRED_COLUMNS)[number] | (typeof OPTIONAL_COLUMNS)[number];
+
+/** A number is a workbook's number cell. Everything in a CSV file is text. */
+export type Cell = string | number;
+
+const COLUMNS = new Map([...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS].map((column) => [foldName(column), column]));
+const HEADER_NAMES = 4;
+const LONGEST_NAME = 40;
+
+function columnNamed(cell: Cell): Column | undefined {
+  return typeof cell === "string" && cell.length <= LONGEST_NAME ? COLUMNS.get(foldName(cell)) : undefined;
+}
+
+export function isHeader(cells: readonly Cell[]): boolean {
+  return cells.filter(columnNamed).length >= HEADER_NAMES;
+}
+
+/** Each column's index, or undefined where the header has errors. */
+export function readHeader(cells: readonly Cell[], at: Position, findings: Findings): Map<Column, number> | undefined {
+  const errorsBefore = findings.errors.length;
+  const indexes = new Map<Column, number>();
+  for (const [index, cell] of cells.entries()) {
+    const column = columnNamed(cell);
+    if (!column) continue;
+    if (indexes.has(column)) findings.error({ ...at, column }, `There are two ${column} columns. Remove one.`);
+    indexes.set(column, index);
+  }
+  const misspelt = new Set<Column>();
+  for (const cell of cells.filter((one) => one !== "" && !columnNamed(one))) {
+    const name = foldName(String(cell).slice(0, LONGEST_NAME));
+    const nearest = closest(name, [...COLUMNS.keys()]);
+    const meant = COLUMNS.get(nearest)!;
+    if (!indexes.has(meant) && distance(name, nearest) <= nearest.length / 4) {
+      misspelt.add(meant);
+      findings.error({ ...at, column: meant }, `There is no column ${quoted(cell)}. Did you mean ${meant}?`);
+    } else findings.warn(at, `The column ${quoted(cell)} is not one of ours, and is ignored.`);
+  }
+  for (const column of REQUIRED_COLUMNS.filter((one) => !indexes.has(one) && !misspelt.has(one))) {
+    findings.error({ ...at, column }, `The ${column} column is missing. Add it to the header.`);
+  }
+  return findings.errors.length === errorsBefore ? indexes : undefined;
+}

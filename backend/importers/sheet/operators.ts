@@ -1,0 +1,42 @@
+import type { Operator } from "@ttb/core/schemas/operator";
+import { distance } from "fastest-levenshtein";
+import { foldName } from "@/services/catalogue/foldName";
+import type { Snapshot } from "@/services/catalogue/snapshot";
+import { groupBy, leastBy } from "../collections";
+import { quoted, type Findings } from "../findings";
+import type { SheetRow } from "./readRows";
+
+const SLIP = 2;
+
+/** An operator that the catalogue has keeps its name, logo and translations. Its terms are those of most of its rows. */
+export function operatorOf(id: string, rows: readonly SheetRow[], catalogue: Snapshot, findings: Findings): Operator {
+  const first = rows[0]!;
+  const known = catalogue.operators.get(id);
+  const sameTerms = groupBy(rows, (row) => `${row.cancel_policy} ${row.cancel_cutoff_hours}`).values();
+  const [usual] = leastBy(sameTerms, (group) => (group[0]!.cancel_policy ? -group.length : 0))!;
+  if (!known) warnOfNamesake(first, catalogue, findings);
+  else if (known.name !== first.operator) {
+    findings.warn(first, `${quoted(first.operator)} is taken for the operator ${quoted(known.name)}.`);
+  }
+  return {
+    ...(known ?? { id, name: first.operator, names: {}, mode: first.mode, logoUrl: null }),
+    contact: rows.find((row) => row.contact)?.contact ?? known?.contact ?? null,
+    cancelPolicy: usual!.cancel_policy ?? "none",
+    cancelCutoffHours: usual!.cancel_cutoff_hours ?? 0,
+  };
+}
+
+/** A slip in the name, or a forgotten mode, would put the same vehicles on sale twice. */
+function warnOfNamesake(row: SheetRow, { operators, network }: Snapshot, findings: Findings): void {
+  const name = foldName(row.operator);
+  for (const id of network.byOperator.keys()) {
+    const other = operators.get(id)!;
+    if (Math.abs(other.name.length - row.operator.length) > SLIP || distance(name, foldName(other.name)) > SLIP)
+      continue;
+    const subject = `${quoted(row.operator)} is added as a new ${row.mode} operator`;
+    return findings.warn(
+      row,
+      `${subject}, beside the ${other.mode} operator ${quoted(other.name)}. Are they the same?`,
+    );
+  }
+}

@@ -1,0 +1,155 @@
+import { iso1A2Code } from "@rapideditor/country-coder";
+import { kilometresBetween } from "@ttb/core/rules/places";
+import { TRIP_MODES, type TripMode } from "@ttb/core/schemas/common";
+import { foldName } from "@/services/catalogue/foldName";
+import { digest } from "@/services/catalogue/ids";
+import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
+import type { CataloguePlace } from "@/services/catalogue/timetable";
+import { entryOf } from "@/utils/entryOf";
+import { leastBy } from "../collections";
+import { BadValue, listed, quoted, type Findings } from "../findings";
+import { SMALL_STOP_WEIGHT, STOP_TYPES } from "../placeTypes";
+import { cellAt, positionOf, type RowReader } from "./rowReader";
+import { degrees, readName } from "./values";
+
+export type End = "from" | "to";
+
+const SAME_STOP_KM = 2;
+const CITY_REACH_KM = 100;
+
+/** Finds the places that a sheet names. It adds those that the sheet defines, and changes no one else's. */
+export class SheetPlaces {
+  /** The place id for each name as the sheet writes it. */
+  readonly stops = new Map<string, string>();
+  readonly created = new Map<string, CataloguePlace>();
+  private readonly defined = new Map<string, Map<string, CataloguePlace>>();
+  private readonly faulty = new Set<string>();
+  private readonly advice = new Map<string, string>();
+  private readonly found = new Map<string, CataloguePlace>();
+
+  constructor(
+    private readonly known: PlaceDirectory,
+    private readonly findings: Findings,
+  ) {}
+
+  /** A place that one row defines can be named by any other, so every row comes here first. */
+  define(row: RowReader, end: End): void {
+    const name = String(cellAt(row.source, end));
+    if (name === "" || (cellAt(row.source, `${end}_lat`) === "" && cellAt(row.source, `${end}_lng`) === "")) return;
+    const needed = (["city", "lat", "lng"] as const).find((part) => cellAt(row.source, `${end}_${part}`) === "");
+    if (needed)
+      row.refuse(`${end}_${needed}`, `To define ${quoted(name)}, fill in ${end}_city, ${end}_lat and ${end}_lng.`);
+    const [lat, lng] = [row.optional(`${end}_lat`, degrees(90)), row.optional(`${end}_lng`, degrees(180))];
+    const place =
+      lat !== undefined &&
+      lng !== undefined &&
+      row.optional(`${end}_city`, (cell) => this.placeAt(row, end, { name, lat, lng }, String(cell)));
+    if (place) entryOf(this.defined, foldName(name), () => new Map()).set(place.parentId ?? place.id, place);
+    else this.faulty.add(foldName(name));
+  }
+
+  find(row: RowReader, end: End, mode: TripMode): CataloguePlace | undefined {
+    const city = String(cellAt(row.source, `${end}_city`));
+    return row.required(end, (cell) => {
+      const key = [mode, cell, city].join("\n");
+      if (!this.found.has(key) && this.faulty.has(foldName(String(cell)))) return undefined;
+      const place = entryOf(this.found, key, () => this.choose(readName(cell), city, mode, end));
+      this.stops.set(String(cell), place.id);
+      return place;
+    });
+  }
+
+  private placeAt(
+    row: RowReader,
+    end: End,
+    stop: Pick<CataloguePlace, "name" | "lat" | "lng">,
+    cityName: string,
+  ): CataloguePlace {
+    const distanceTo = (place: CataloguePlace): number => kilometresBetween(place, stop);
+    const city = leastBy(this.known.named(cityName).filter(isCity), distanceTo);
+    if (!city)
+      throw new BadValue(
+        `${quoted(cityName)} is not a known city.${this.suggestionsFor(cityName)} Name the nearest one.`,
+      );
+    if (
+      distanceTo(city) > CITY_REACH_KM ||
+      (iso1A2Code([stop.lng, stop.lat]) ?? city.countryCode) !== city.countryCode
+    ) {
+      const where = `${stop.lat}, ${stop.lng} is ${Math.round(distanceTo(city))} km from ${city.name}`;
+      throw new BadValue(
+        `${where}, too far or across a border. Check ${end}_lat and ${end}_lng, or name another city.`,
+      );
+    }
+    const id = `sheet.${digest(`${city.id} ${foldName(stop.name)}`, 12)}`;
+    const stored = this.known.get(id);
+    const isSame = (place: CataloguePlace): boolean =>
+      place.id === city.id || place.parentId === city.id || distanceTo(place) <= SAME_STOP_KM;
+    const same = stored ? undefined : leastBy(this.known.named(stop.name).filter(isSame), distanceTo);
+    if (same) return same;
+
+    const earlier = this.created.get(id);
+    if (earlier && distanceTo(earlier) > SAME_STOP_KM) {
+      throw new BadValue(
+        `An earlier row puts ${quoted(stop.name)} at ${earlier.lat}, ${earlier.lng}. Make them agree.`,
+      );
+    }
+    if (earlier) return earlier;
+    if (stored && (stored.lat !== stop.lat || stored.lng !== stop.lng)) {
+      const message = `This moves ${quoted(stored.name)} from ${stored.lat}, ${stored.lng}, for every operator that calls there.`;
+      this.findings.warn(positionOf(row.source, end), message);
+    }
+    const mode = TRIP_MODES.find((one) => one === String(cellAt(row.source, "mode")).toLowerCase()) ?? "bus";
+    const { countryCode, timeZone } = city;
+    const fresh = { id, names: {}, aliases: [], type: STOP_TYPES[mode], countryCode, timeZone, parentId: city.id };
+    return entryOf(this.created, id, () => ({ ...fresh, weight: SMALL_STOP_WEIGHT, ...stored, ...stop }));
+  }
+
+  private choose(name: string, cityName: string, mode: TripMode, end: End): CataloguePlace {
+    const { known } = this;
+    const own = [...(this.defined.get(foldName(name))?.values() ?? [])];
+    const byId = known.get(name);
+    const named = own.length > 0 ? own : byId ? [byId] : known.named(name);
+    const defining = `fill in ${end}_city, ${end}_lat and ${end}_lng`;
+    if (named.length === 0) {
+      throw new BadValue(
+        `${quoted(name)} is not a known place.${this.suggestionsFor(name)} For a new stop, ${defining}.`,
+      );
+    }
+    const isInCity = (place: CataloguePlace): boolean => known.named(cityName).includes(known.cityOf(place));
+    const candidates = cityName === "" || own.length === 1 ? named : named.filter(isInCity);
+    const labels = (places: readonly CataloguePlace[]): string => listed(places.map((place) => this.labelOf(place)));
+    if (candidates.length === 0) {
+      throw new BadValue(
+        `${labels(named)} is not in ${quoted(cityName)}. Clear ${end}_city or, for a new stop, ${defining}.`,
+      );
+    }
+    // A bus that names Ipoh means the town, and a train means the station.
+    const rankOf = ({ type, name: ownName, names }: CataloguePlace): number => {
+      const isOwnName = [ownName, ...Object.values(names)].some((spelling) => foldName(spelling) === foldName(name));
+      if (type === STOP_TYPES[mode]) return isOwnName || mode !== "bus" ? 0 : 2;
+      return type === "city" ? 1 : 3;
+    };
+    const best = Math.min(...candidates.map(rankOf));
+    const rivals = candidates.filter((place) => rankOf(place) === best);
+    if (rivals.length === 1) return rivals[0]!;
+    const ids = listed(rivals.map(({ id }) => id));
+    throw new BadValue(
+      `${quoted(name)} could be ${labels(rivals)}. Name the city in ${end}_city, or write the id: ${ids}.`,
+    );
+  }
+
+  private suggestionsFor(name: string): string {
+    return entryOf(this.advice, name, () => {
+      const names = new Set(this.known.suggest(name).map((place) => place.name));
+      return names.size > 0 ? ` Did you mean ${[...names].join(" or ")}?` : "";
+    });
+  }
+
+  private labelOf(place: CataloguePlace): string {
+    return `${place.name} (${isCity(place) ? place.countryCode : this.known.cityOf(place).name})`;
+  }
+}
+
+function isCity(place: CataloguePlace): boolean {
+  return place.type === "city";
+}

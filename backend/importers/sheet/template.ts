@@ -1,0 +1,50 @@
+import Papa from "papaparse";
+import { OPTIONAL_COLUMNS, REQUIRED_COLUMNS, type Column } from "./columns";
+
+const COLUMNS = [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS];
+
+/** One coach with a stop on the way, for the clerk to overwrite. */
+function exampleRows(year: number): string[][] {
+  const coach: Partial<Record<Column, string>> = {
+    operator: "Example Express",
+    service: "EX1",
+    days: "daily",
+    valid_from: `${year}-01-01`,
+    valid_to: `${year + 1}-12-31`,
+    class: "Executive",
+    layout: "2+1",
+    seats: "30",
+    currency: "MYR",
+    mode: "bus",
+    cancel_policy: "partial",
+    cancel_cutoff_hours: "24",
+    amenities: "aircon, usb",
+    boarding: "qr 15",
+  };
+  const pairs: (typeof coach)[] = [
+    { from: "Terminal Bersepadu Selatan", to: "Terminal Amanjaya", departs: "09:00", arrives: "12:10", fare: "24.00" },
+    { from: "Terminal Bersepadu Selatan", to: "Sungai Nibong", departs: "09:00", arrives: "14:30", fare: "42.00" },
+    { from: "Terminal Amanjaya", to: "Sungai Nibong", departs: "12:25", arrives: "14:30", fare: "21.00" },
+  ];
+  return [COLUMNS, ...pairs.map((pair) => COLUMNS.map((column) => pair[column] ?? coach[column] ?? ""))];
+}
+
+export function csvTemplate(year: number): string {
+  // Without the byte-order mark Excel would save Thai and Chinese names in another encoding.
+  return `\ufeff${Papa.unparse(exampleRows(year))}\r\n`;
+}
+
+export async function xlsxTemplate(year: number): Promise<Uint8Array> {
+  const { default: excel } = await import("exceljs");
+  const workbook = new excel.Workbook();
+  const tab = workbook.addWorksheet("Timetable", { views: [{ state: "frozen", ySplit: 1 }] });
+  const rows = exampleRows(year);
+  // Text cells, so that Excel leaves 0830 and 450.000 as they are typed.
+  tab.columns = COLUMNS.map((_, index) => ({
+    width: Math.max(...rows.map((row) => row[index]!.length)) + 3,
+    style: { numFmt: "@" },
+  }));
+  tab.addRows(rows.map((row) => row.map((cell) => cell || null)));
+  tab.getRow(1).font = { bold: true };
+  return new Uint8Array(await workbook.xlsx.writeBuffer());
+}
