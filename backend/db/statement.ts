@@ -1,7 +1,8 @@
-import { CompiledQuery } from "kysely";
+import { CompiledQuery, Kysely } from "kysely";
 import { Database, type Db } from "./database";
+import type { Transaction } from "./transaction";
 
-export type Statement<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
+export type Statement<Values, Row> = (db: Db | Transaction, values: Values) => Promise<Row[]>;
 
 /**
  * A hot statement, which PostgreSQL parses and plans once per connection.
@@ -12,6 +13,7 @@ export function statement<Values extends unknown[], Row extends object>(
   text: string,
 ): Statement<Values, Row> {
   return async (db, values) => {
+    if (!(db instanceof Kysely)) return (await db.query<Row>({ name, text, values })).rows;
     if (!(db instanceof Database)) {
       return (await db.withoutPlugins().executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
     }

@@ -1,3 +1,39 @@
+import type { Context } from "@/context";
+import { deleteAbandoned, recordExpiries } from "@/db/booking/cleanUp";
+import { takeDuePayments } from "@/db/booking/payments";
+import { takeDueRefunds } from "@/db/booking/refunds";
+import { refundStranded } from "@/services/counter/cancelRun";
+import { MOST_GATEWAY_CALLS } from "@/services/payments/askGateway";
+import { sendRefunds } from "@/services/payments/refunds";
+import { checkPayment } from "@/services/payments/settle";
+import { forEachAtOnce } from "@/utils/forEachAtOnce";
 import type { Job } from "./runner";
 
-export const bookingJobs: Job[] = [];
+const BATCH = 200;
+
+async function settlePayments(context: Context): Promise<void> {
+  const due = await takeDuePayments(context.db, [BATCH]);
+  await forEachAtOnce(due, MOST_GATEWAY_CALLS, (payment) => checkPayment(context, payment));
+}
+
+async function settleRefunds(context: Context): Promise<void> {
+  await sendRefunds(context, await takeDueRefunds(context.db, [BATCH]));
+}
+
+async function expireHolds({ db }: Context): Promise<void> {
+  let recorded = BATCH;
+  while (recorded >= BATCH) recorded = await recordExpiries(db, BATCH);
+}
+
+/** The first three finish what a crash or a silent gateway left open. The others only tidy up. */
+export const bookingJobs: Job[] = [
+  { name: "settle-payments", everySeconds: 2, run: settlePayments },
+  { name: "settle-refunds", everySeconds: 2, run: settleRefunds },
+  {
+    name: "refund-cancelled-runs",
+    everySeconds: 15,
+    run: async (context) => void (await refundStranded(context, null)),
+  },
+  { name: "expire-holds", everySeconds: 30, run: expireHolds },
+  { name: "delete-abandoned-holds", everySeconds: 600, run: ({ db }) => deleteAbandoned(db) },
+];

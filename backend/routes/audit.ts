@@ -1,6 +1,8 @@
+import { runAudit } from "@ttb/core/api/backOffice";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { audit } from "@/services/booking/audit";
 
-export function auditRoutes(_context: Context): Route[] {
-  return [];
+export function auditRoutes(context: Context): Route[] {
+  return [route(runAudit, () => audit(context))];
 }

@@ -1,6 +1,26 @@
+import * as api from "@ttb/core/api/booking";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { cancelBooking } from "@/services/booking/cancel";
+import { getBooking } from "@/services/booking/holds";
+import { listBookings } from "@/services/booking/myTrips";
+import { pay } from "@/services/payments/pay";
+import { quote } from "@/services/payments/quote";
+import { travellerOf } from "./customer";
 
-export function bookingRoutes(_context: Context): Route[] {
-  return [];
+export function bookingRoutes(context: Context): Route[] {
+  return [
+    route(api.listBookings, ({ caller }) => listBookings(context, caller.userId)),
+    route(api.listOlderBookings, ({ caller, params }) => listBookings(context, caller.userId, params.cursor)),
+    route(api.getBooking, async ({ caller, params }) => getBooking(context, await travellerOf(caller), params.id)),
+    route(api.quoteBooking, async ({ caller, params, body }) =>
+      quote(context, await travellerOf(caller), params.id, body),
+    ),
+    route(api.payBooking, async ({ caller, params, body }) =>
+      pay(context, { ...(await travellerOf(caller)), userId: caller.userId }, params.id, body),
+    ),
+    route(api.cancelBooking, async ({ caller, params, body }) =>
+      cancelBooking(context, await travellerOf(caller), params.id, body?.expectedRefundMinor),
+    ),
+  ];
 }

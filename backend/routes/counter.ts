@@ -1,6 +1,19 @@
+import * as api from "@ttb/core/api/counter";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { blockSeats, unblockSeats } from "@/services/counter/blocks";
+import { cancelRun } from "@/services/counter/cancelRun";
+import { passengerListCsv } from "@/services/counter/passengerList";
+import { findRuns } from "@/services/counter/runs";
+import { checkTicket } from "@/services/counter/tickets";
 
-export function counterRoutes(_context: Context): Route[] {
-  return [];
+export function counterRoutes(context: Context): Route[] {
+  return [
+    route(api.findRuns, async ({ query }) => ({ runs: await findRuns(context, query) })),
+    route(api.blockSeats, ({ params, body }) => blockSeats(context, params.id, body)),
+    route(api.unblockSeats, ({ params, body }) => unblockSeats(context, params.id, body)),
+    route(api.getPassengerList, ({ params }) => passengerListCsv(context, params.id)),
+    route(api.cancelRun, async ({ params }) => ({ cancelledBookings: await cancelRun(context, params.id) })),
+    route(api.checkTicket, ({ body }) => checkTicket(context, body)),
+  ];
 }

@@ -1,6 +1,14 @@
+import * as api from "@ttb/core/api/booking";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { createHold } from "@/services/booking/createHold";
+import { getHold, releaseHold } from "@/services/booking/holds";
+import { travellerOf } from "./customer";
 
-export function holdRoutes(_context: Context): Route[] {
-  return [];
+export function holdRoutes(context: Context): Route[] {
+  return [
+    route(api.createHold, async ({ caller, body }) => createHold(context, await travellerOf(caller), body.items)),
+    route(api.getHold, async ({ caller, params }) => getHold(context, await travellerOf(caller), params.id)),
+    route(api.releaseHold, async ({ caller, params }) => releaseHold(context, await travellerOf(caller), params.id)),
+  ];
 }

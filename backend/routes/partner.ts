@@ -1,6 +1,46 @@
+import * as api from "@ttb/core/api/partner";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import type { Caller } from "@/middleware/access";
+import { route, type Route } from "@/middleware/route";
+import { cancelBooking } from "@/services/booking/cancel";
+import { createHold } from "@/services/booking/createHold";
+import { getBooking, getHold, releaseHold } from "@/services/booking/holds";
+import type { Customer } from "@/services/booking/ownership";
+import { confirmHold, findPartnerBookings } from "@/services/booking/partnerSales";
+import { findPlaces } from "@/services/catalogue/places";
+import { readSeatMap } from "@/services/catalogue/seatMap";
+import { describeTrip, findTrips } from "@/services/catalogue/trips";
+import type { Limit } from "@/services/limits";
 
-export function partnerRoutes(_context: Context): Route[] {
-  return [];
+export const PARTNER_CALLS: Limit = { name: "partner-calls", most: 6000, seconds: 60 };
+
+export function partnerRoutes(context: Context): Route[] {
+  const routes = [
+    route(api.searchPlaces, ({ query }) => findPlaces(context.catalogue.current, query)),
+    route(api.searchTrips, ({ query }) => findTrips(context, query)),
+    route(api.getSeats, ({ params }) => readSeatMap(context, params.id)),
+    route(api.getTrip, ({ params }) => describeTrip(context, params.id)),
+    route(api.createHold, ({ caller, body }) => createHold(context, partnerOf(caller), body.items)),
+    route(api.getHold, ({ caller, params }) => getHold(context, partnerOf(caller), params.id)),
+    route(api.releaseHold, ({ caller, params }) => releaseHold(context, partnerOf(caller), params.id)),
+    route(api.confirmHold, ({ caller, params, body }) => confirmHold(context, partnerOf(caller), params.id, body)),
+    route(api.findBookings, async ({ caller, query }) => ({
+      bookings: await findPartnerBookings(context, caller.partner.id, query.reference),
+    })),
+    route(api.getBooking, ({ caller, params }) => getBooking(context, partnerOf(caller), params.id)),
+    route(api.cancelBooking, ({ caller, params, body }) =>
+      cancelBooking(context, partnerOf(caller), params.id, body?.expectedRefundMinor),
+    ),
+  ];
+  return routes.map(({ endpoint, handle }) => ({
+    endpoint,
+    async handle(call) {
+      await context.limits.spend(PARTNER_CALLS, call.caller.partner!.id);
+      return handle(call);
+    },
+  }));
+}
+
+function partnerOf({ partner, address, idempotencyKey }: Caller): Customer {
+  return { partnerId: partner!.id, address, idempotencyKey };
 }

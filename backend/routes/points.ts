@@ -1,6 +1,8 @@
+import * as api from "@ttb/core/api/booking";
 import type { Context } from "@/context";
-import type { Route } from "@/middleware/route";
+import { route, type Route } from "@/middleware/route";
+import { getPoints } from "@/services/points/points";
 
-export function pointsRoutes(_context: Context): Route[] {
-  return [];
+export function pointsRoutes(context: Context): Route[] {
+  return [route(api.getPoints, ({ caller }) => getPoints(context, caller.userId))];
 }

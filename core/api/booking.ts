@@ -58,13 +58,29 @@ export const payBooking = endpoint({
   response: z.object({ bookings: z.array(bookingSchema), redirectUrl: z.string().optional() }),
 });
 
+const bookingPageSchema = z.object({
+  bookings: z.array(bookingSchema),
+  /** Set when there are older bookings. */
+  nextCursor: z.string().optional(),
+});
+
+export const listOlderBookings = endpoint({
+  method: "get",
+  path: "/bookings/older/:cursor",
+  summary: "The next 50 past bookings",
+  access: "user",
+  status: 200,
+  params: z.object({ cursor: z.guid() }),
+  response: bookingPageSchema,
+});
+
 export const listBookings = endpoint({
   method: "get",
   path: "/bookings",
-  summary: "The user's bookings, the newest first",
+  summary: "The user's bookings, the latest trip first: every upcoming one and 50 past ones",
   access: "user",
   status: 200,
-  response: z.object({ bookings: z.array(bookingSchema) }),
+  response: bookingPageSchema,
 });
 
 export const getBooking = endpoint({

@@ -1,7 +1,7 @@
-export const bookingSchema = /* sql */ `
-  CREATE TABLE IF NOT EXISTS catalogue_version (version bigint NOT NULL);
-  INSERT INTO catalogue_version (version) SELECT 0 WHERE NOT EXISTS (SELECT FROM catalogue_version);
+import { openHoldFunction } from "../booking/openHoldFunction";
+import { placeHoldsFunction } from "../booking/placeHoldsFunction";
 
+export const bookingSchema = /* sql */ `
   -- A run's row is its lock. Whatever changes its claims raises its version, and the row is never deleted.
   CREATE TABLE runs (
     id text COLLATE "C" PRIMARY KEY,
@@ -50,8 +50,8 @@ export const bookingSchema = /* sql */ `
     reference text COLLATE "C" NOT NULL UNIQUE,
     run_id text COLLATE "C" NOT NULL,
     quantity smallint NOT NULL,
-    units text[] NOT NULL,
-    onward_units text[],
+    units jsonb NOT NULL,
+    onward_units jsonb,
     currency text NOT NULL,
     -- The booking's own copy of what was sold: the item, its times, its prices and its cancellation terms.
     sale json NOT NULL,
@@ -67,7 +67,7 @@ export const bookingSchema = /* sql */ `
     points_used bigint NOT NULL DEFAULT 0,
     points_earned bigint NOT NULL DEFAULT 0,
     ticket_code text COLLATE "C",
-    checked_at timestamptz,
+    boarded_at timestamptz,
     cancelled_by text
   ) WITH (toast_tuple_target = 4000);
   CREATE INDEX ON bookings (hold_id);
@@ -111,13 +111,14 @@ export const bookingSchema = /* sql */ `
     check_at timestamptz,
     created_at timestamptz NOT NULL DEFAULT clock_timestamp()
   );
+  CREATE INDEX ON payments (hold_id);
   CREATE INDEX ON payments (check_at) WHERE status = 'pending';
   CREATE INDEX ON payments (user_id) WHERE status = 'pending' AND points_used > 0;
   CREATE INDEX ON payments (promo_code, user_id) WHERE promo_code IS NOT NULL;
 
   CREATE TABLE refunds (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    booking_id uuid NOT NULL REFERENCES bookings,
+    booking_id uuid NOT NULL,
     payment_id uuid NOT NULL REFERENCES payments,
     amount_minor bigint NOT NULL CHECK (amount_minor > 0),
     reason text NOT NULL,
@@ -125,9 +126,8 @@ export const bookingSchema = /* sql */ `
     attempt integer NOT NULL DEFAULT 1,
     check_at timestamptz NOT NULL DEFAULT now(),
     created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
-    UNIQUE (booking_id, payment_id)
+    UNIQUE (payment_id, booking_id)
   );
-  CREATE INDEX ON refunds (payment_id);
   CREATE INDEX ON refunds (check_at) WHERE status <> 'succeeded';
 
   CREATE TABLE wallets (
@@ -152,6 +152,10 @@ export const bookingSchema = /* sql */ `
   CREATE TABLE request_keys (
     id uuid PRIMARY KEY,
     request_hash text NOT NULL,
+    repeated boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL DEFAULT now()
   );
+
+  ${placeHoldsFunction}
+  ${openHoldFunction}
 `;

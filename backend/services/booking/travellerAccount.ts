@@ -1,14 +1,18 @@
 import type { Currency } from "@ttb/core/schemas/common";
+import { erasePassengers, selectOpenBusiness } from "@/db/booking/travellers";
 import type { Db } from "@/db/database";
+import { spendableBalance } from "@/services/points/points";
 
-export async function pointsBalance(_db: Db, _userId: string, _currency: Currency): Promise<number> {
-  return 0;
+export function pointsBalance(db: Db, userId: string, currency: Currency): Promise<number> {
+  return spendableBalance(db, userId, currency);
 }
 
 /** Whether the user has an upcoming trip, or a payment or refund that has not ended. */
-export async function hasOpenBusiness(_db: Db, _userId: string): Promise<boolean> {
-  return false;
+export async function hasOpenBusiness(db: Db, userId: string): Promise<boolean> {
+  return (await selectOpenBusiness(db, [userId]))[0]!.open;
 }
 
 /** Erases the names and document numbers on the user's bookings. */
-export async function forgetTraveller(_db: Db, _userId: string): Promise<void> {}
+export async function forgetTraveller(db: Db, userId: string): Promise<void> {
+  await erasePassengers(db, [userId]);
+}

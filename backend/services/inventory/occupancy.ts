@@ -1,6 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { selectChangedRuns, type ChangedRun } from "@/db/booking/occupancy";
 import type { Database } from "@/db/database";
+import type { Transaction } from "@/db/transaction";
 import { createBatcher } from "@/utils/batcher";
 import { oncePer } from "@/utils/oncePer";
 import type { Claim, RunOccupancy } from "./availability";
@@ -27,6 +28,15 @@ const UNTOUCHED = cachedRun(0, false, []);
 /** Always asks the database, but reads again only the runs whose version has changed. */
 export function readOccupancy(context: { db: Database }, runIds: readonly string[]): Promise<Occupancy> {
   return readerOf(context.db)(runIds);
+}
+
+/** For a transaction that has locked the run, which gives it a row. */
+export async function readLockedRun(
+  transaction: Transaction,
+  runId: string,
+): Promise<{ occupancy: RunOccupancy; catalogueVersion: number }> {
+  const [answer] = await selectChangedRuns(transaction, [[runId], [UNTOUCHED.version]]);
+  return { occupancy: fromRow(answer!.changed![0]!), catalogueVersion: answer!.catalogueVersion };
 }
 
 const readerOf = oncePer((db: Database) => {

@@ -1,0 +1,62 @@
+import { z } from "zod";
+import type { Db } from "../database";
+import { statement } from "../statement";
+import type { Transaction } from "../transaction";
+import type { HoldRecord } from "./records";
+
+/** A change to a hold's bookings or payments needs "hold". A change to its claims needs "hold_and_runs". */
+export type HoldLocks = "none" | "hold" | "hold_and_runs";
+
+export type HoldLocator = [by: keyof typeof OPENERS, id: string];
+
+const opener = (name: string, holdId: string) =>
+  statement<[id: string, locks: HoldLocks], { hold: HoldRecord | null }>(
+    `open_hold_by_${name}`,
+    `SELECT open_hold(${holdId}, $2) AS hold`,
+  );
+
+const OPENERS = {
+  hold: opener("id", "$1"),
+  booking: opener("booking", "(SELECT hold_id FROM bookings WHERE id = $1)"),
+  payment: opener("payment", "(SELECT hold_id FROM payments WHERE id = $1)"),
+};
+
+const LOWER_CASE_UUID = z.guid().lowercase();
+
+export function isRecordId(id: string): boolean {
+  return LOWER_CASE_UUID.safeParse(id).success;
+}
+
+export async function openHold(
+  db: Db | Transaction,
+  [by, id]: HoldLocator,
+  locks: HoldLocks = "none",
+): Promise<HoldRecord | null> {
+  return isRecordId(id) ? (await OPENERS[by](db, [id, locks]))[0]!.hold : null;
+}
+
+/** Ends unpaid bookings and frees their seats. */
+export const expireBookings = statement<[bookingIds: string[]], never>(
+  "expire_bookings",
+  `WITH ended AS (
+     UPDATE bookings SET status = 'expired', hold_expires_at = least(hold_expires_at, now())
+     WHERE id = ANY ($1::uuid[]) RETURNING id, run_id
+   )
+   DELETE FROM claims USING ended WHERE claims.run_id = ended.run_id AND booking_id = ended.id`,
+);
+
+export const markCancelled = statement<[bookingId: string, runId: string, by: string], never>(
+  "mark_cancelled",
+  `WITH freed AS (DELETE FROM claims WHERE run_id = $2 AND booking_id = $1)
+   UPDATE bookings SET status = 'cancelled', cancelled_by = $3 WHERE id = $1`,
+);
+
+export const setPartnerReference = statement<[holdId: string, reference: string], never>(
+  "set_partner_reference",
+  "UPDATE holds SET partner_reference = $2 WHERE id = $1",
+);
+
+export const selectPartnerHold = statement<[partnerId: string, reference: string], { hold: HoldRecord }>(
+  "partner_hold",
+  "SELECT open_hold(id, 'none') AS hold FROM holds WHERE partner_id = $1 AND partner_reference = $2",
+);

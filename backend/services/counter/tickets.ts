@@ -1,0 +1,35 @@
+import type { checkTicket as checkTicketEndpoint } from "@ttb/core/api/counter";
+import type { EndpointOutput, ValidInput } from "@ttb/core/api/endpoint";
+import type { Context } from "@/context";
+import { markBoarded, selectTicket } from "@/db/booking/counter";
+import { openHold } from "@/db/booking/holds";
+import type { BookingRecord } from "@/db/booking/records";
+import { inTransaction } from "@/db/transaction";
+import { bookingIn } from "@/services/booking/ownership";
+import { bookingView } from "@/services/booking/views";
+import { requireRunId } from "./runs";
+
+type Request = ValidInput<typeof checkTicketEndpoint>["body"];
+type Result = EndpointOutput<typeof checkTicketEndpoint>;
+
+export async function checkTicket(context: Context, { code, runId, board }: Request): Promise<Result> {
+  const expectedRunId = runId && (await requireRunId(context, runId));
+  const [ticket] = await selectTicket(context.db, [code]);
+  if (!ticket) return { valid: false, verdict: "unknown", booking: null };
+  return inTransaction(context.db, async (transaction) => {
+    const hold = (await openHold(transaction, ["booking", ticket.id], "hold"))!;
+    const booking = bookingIn(hold, ticket.id);
+    const verdict = verdictOn(booking, expectedRunId);
+    if (board && verdict === "valid") {
+      await markBoarded(transaction, [booking.id]);
+      booking.boardedAt = hold.now;
+    }
+    return { valid: verdict === "valid", verdict, booking: bookingView(hold, booking) };
+  });
+}
+
+function verdictOn(booking: BookingRecord, expectedRunId: string | undefined): Result["verdict"] {
+  if (booking.status !== "confirmed" || booking.runCancelled) return "cancelled";
+  if (expectedRunId && booking.runId !== expectedRunId) return "other_run";
+  return booking.boardedAt === null ? "valid" : "already_boarded";
+}

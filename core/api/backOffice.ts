@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { MAX_TOUR_PERCENT_OFF } from "../rules/promotion";
+import { promotionSchema } from "../schemas/loyalty";
+import { endpoint } from "./endpoint";
+
+/** An unlisted code works, but only for those who were told it. */
+const managedPromotionSchema = promotionSchema.extend({ listed: z.boolean().default(true) });
+
+export const listAllPromotions = endpoint({
+  method: "get",
+  path: "/admin/promotions",
+  summary: "Every promotion, with how often it has been used",
+  access: "admin",
+  status: 200,
+  response: z.object({ promotions: z.array(managedPromotionSchema.extend({ uses: z.int() })) }),
+});
+
+export const savePromotion = endpoint({
+  method: "post",
+  path: "/admin/promotions",
+  summary: "Add a promotion, or replace the one with its code",
+  access: "admin",
+  status: 201,
+  body: managedPromotionSchema
+    .refine(({ mode, percentOff }) => mode !== "tour" || percentOff <= MAX_TOUR_PERCENT_OFF, {
+      path: ["percentOff"],
+      message: `At most ${MAX_TOUR_PERCENT_OFF} for tours.`,
+    })
+    .refine(({ validFrom, validTo }) => Date.parse(validFrom) < Date.parse(validTo), {
+      path: ["validTo"],
+      message: "Must come after validFrom.",
+    }),
+  response: managedPromotionSchema,
+});
+
+export const removePromotion = endpoint({
+  method: "delete",
+  path: "/admin/promotions/:code",
+  summary: "Withdraw a promotion. Bookings keep their discount",
+  access: "admin",
+  status: 204,
+  params: z.object({ code: z.string().max(40) }),
+});
+
+export const auditReportSchema = z.object({
+  ok: z.boolean(),
+  checks: z.array(
+    z.object({
+      name: z.string(),
+      rule: z.string(),
+      mismatches: z.int(),
+      /** The first few records at fault. */
+      examples: z.array(z.string()),
+    }),
+  ),
+  /** Not faults: what the gateway has yet to settle. */
+  open: z.object({ payments: z.int(), refunds: z.int() }),
+});
+
+export const runAudit = endpoint({
+  method: "get",
+  path: "/admin/audit",
+  summary: "Check seats, payments, refunds and points against each other",
+  access: "admin",
+  status: 200,
+  response: auditReportSchema,
+});
+
+export type AuditReport = z.infer<typeof auditReportSchema>;

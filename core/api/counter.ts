@@ -1,0 +1,105 @@
+import { z } from "zod";
+import { bookingSchema } from "../schemas/booking";
+import { dateSchema, dateTimeSchema, idParams, idSchema } from "../schemas/common";
+import { placeNameSchema } from "../schemas/place";
+import { seatCodeSchema } from "../schemas/seat";
+import { endpoint } from "./endpoint";
+
+const MOST_BLOCKED_AT_ONCE = 2000;
+const nameOrId = z.string().trim().min(1).max(300);
+
+export const runSchema = z.object({
+  id: idSchema,
+  operatorName: z.string(),
+  serviceNumber: z.string(),
+  cancelled: z.boolean(),
+  stops: z.array(z.object({ place: placeNameSchema, departAt: dateTimeSchema })),
+  /** `free` counts the places that are free for the whole run. */
+  classes: z.array(z.object({ name: z.string(), seated: z.boolean(), capacity: z.int(), free: z.int() })),
+  blocks: z.array(z.object({ seatCode: z.string(), from: idSchema, to: idSchema, note: z.string().nullable() })),
+});
+
+const seatChoiceSchema = z
+  .object({
+    seatCodes: z.array(seatCodeSchema).min(1).max(MOST_BLOCKED_AT_ONCE).optional(),
+    quantity: z.int().min(1).max(MOST_BLOCKED_AT_ONCE).optional(),
+    /** With `quantity`. Default: the run's first class. */
+    class: z.string().max(200).optional(),
+    /** Default: the first stop and the last. */
+    from: nameOrId.optional(),
+    to: nameOrId.optional(),
+  })
+  .refine((choice) => !choice.seatCodes !== !choice.quantity, "Give either seatCodes or quantity.");
+
+export const findRuns = endpoint({
+  method: "get",
+  path: "/admin/runs",
+  summary: "An operator's runs on a day",
+  access: "admin",
+  status: 200,
+  query: z.object({ operator: nameOrId, service: nameOrId.optional(), date: dateSchema }),
+  response: z.object({ runs: z.array(runSchema) }),
+});
+
+export const blockSeats = endpoint({
+  method: "post",
+  path: "/admin/runs/:id/block",
+  summary: "Take seats that were sold elsewhere off sale, all or none",
+  access: "admin",
+  status: 200,
+  params: idParams,
+  body: seatChoiceSchema.safeExtend({ note: z.string().trim().max(200).optional() }),
+  response: runSchema,
+});
+
+export const unblockSeats = endpoint({
+  method: "post",
+  path: "/admin/runs/:id/unblock",
+  summary: "Put blocked seats back on sale, all or none",
+  access: "admin",
+  status: 200,
+  params: idParams,
+  body: seatChoiceSchema,
+  response: runSchema,
+});
+
+export const getPassengerList = endpoint({
+  method: "get",
+  path: "/admin/runs/:id/passengers.csv",
+  summary: "The passengers of a run, or of a tour's start",
+  access: "admin",
+  status: 200,
+  params: idParams,
+  produces: "text/csv; charset=utf-8",
+});
+
+export const cancelRun = endpoint({
+  method: "post",
+  path: "/admin/runs/:id/cancel",
+  summary: "Cancel a run or a tour's start, and refund everyone in full",
+  access: "admin",
+  status: 200,
+  params: idParams,
+  response: z.object({ cancelledBookings: z.array(z.string()) }),
+});
+
+export const checkTicket = endpoint({
+  method: "post",
+  path: "/admin/tickets/check",
+  summary: "Check a ticket's code, and optionally record that its party has boarded",
+  access: "admin",
+  status: 200,
+  body: z.object({
+    code: z.string().trim().toUpperCase().max(100),
+    runId: idSchema.optional(),
+    board: z.boolean().default(false),
+  }),
+  response: z.object({
+    valid: z.boolean(),
+    verdict: z.enum(["valid", "unknown", "cancelled", "other_run", "already_boarded"]),
+    booking: bookingSchema.nullable(),
+  }),
+});
+
+export type CounterRun = z.infer<typeof runSchema>;
+export type SeatChoice = z.infer<typeof seatChoiceSchema>;
