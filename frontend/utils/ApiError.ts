@@ -15,3 +15,10 @@ export class ApiError extends Error {
 export function errorCode(error: unknown): ErrorCode {
   return error instanceof ApiError ? error.code : "internal";
 }
+
+const UNANSWERED: readonly ErrorCode[] = ["offline", "timeout", "internal", "unavailable"];
+
+/** True when nobody knows whether the server acted. */
+export function isUnanswered(error: unknown): boolean {
+  return UNANSWERED.includes(errorCode(error));
+}

@@ -1,7 +1,89 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { serverNow } from "@/api/serverClock";
 import type { ScreenProps } from "@/app/navigation";
+import { Amounts } from "@/components/booking/Amounts";
+import { PersonLine } from "@/components/booking/PersonLine";
+import { RefundTerms } from "@/components/booking/RefundTerms";
+import { AppText } from "@/components/common/AppText";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Note } from "@/components/common/Note";
+import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { Section } from "@/components/common/Section";
+import { BookingNotices } from "@/components/tickets/BookingNotices";
+import { SignInPrompt } from "@/components/tickets/SignInPrompt";
+import { TicketFace } from "@/components/tickets/TicketFace";
+import { TicketRoute } from "@/components/tickets/TicketRoute";
+import { useOnline } from "@/hooks/useOnline";
+import { useTicketSync } from "@/hooks/useTicketSync";
+import { useFormat } from "@/i18n/useFormat";
+import { useTickets } from "@/stores/tickets";
+import { openCancellation, operatorOf } from "@/utils/bookings";
+import { CancelButton } from "./CancelButton";
 
-export function Ticket({ navigation }: ScreenProps<"Ticket">): ReactElement {
-  return <Screen title="Ticket" onBack={navigation.goBack} />;
+export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const sync = useTicketSync();
+  const demo = useTickets((tickets) => tickets.demo);
+  const booking = useTickets((tickets) => tickets.bookings.find(({ id }) => id === route.params.bookingId));
+
+  if (!booking) {
+    const missing = (
+      <EmptyState icon="ticket-outline" title={t("tickets.missing")}>
+        <Button label={t("booking.toMyTrips")} onPress={() => navigation.popTo("Tabs", { screen: "MyTrips" })} />
+      </EmptyState>
+    );
+    return (
+      <Screen title={t("tickets.ticketTitle")} onBack={navigation.goBack}>
+        {sync.isEnabled ? (
+          <QueryState query={sync}>{() => missing}</QueryState>
+        ) : (
+          <SignInPrompt onSignIn={() => navigation.navigate("SignIn")} />
+        )}
+      </Screen>
+    );
+  }
+
+  const offer = openCancellation(booking, serverNow());
+  const operator = operatorOf(booking);
+
+  return (
+    <Screen title={t("tickets.ticketTitle")} subtitle={demo ? t("tickets.demo") : undefined} onBack={navigation.goBack}>
+      <BookingNotices booking={booking} />
+      {offer?.halfPaid && (
+        <Banner
+          tone="warning"
+          title={t("booking.outcomes.halfPaid")}
+          message={t("booking.halfPaidUntil", { until: format.dayTime(offer.until) })}
+        />
+      )}
+      <TicketFace booking={booking} />
+      <Section title={t("booking.travellers")}>
+        {booking.passengers.map((person, index) => (
+          <PersonLine
+            key={person.id}
+            person={person}
+            seat={[booking.seatCodes[index], booking.seatChange?.seatCodes[index]].filter(Boolean).join(" → ")}
+          />
+        ))}
+      </Section>
+      <TicketRoute booking={booking} />
+      {operator.contact ? (
+        <Section title={t("tickets.contact", { operator: format.operator(operator) })}>
+          <AppText selectable>{operator.contact}</AppText>
+        </Section>
+      ) : null}
+      <Section title={t("booking.paymentTitle")}>
+        <Amounts amounts={booking} promoCode={booking.promoCode} />
+        {booking.status === "confirmed" && <RefundTerms booking={booking} offer={offer} />}
+        {offer && <CancelButton label={t("tickets.cancel")} bookings={[booking]} />}
+        {offer && !online && <Note icon="cloud-offline-outline" text={t("tickets.cancelNeedsNetwork")} />}
+      </Section>
+    </Screen>
+  );
 }

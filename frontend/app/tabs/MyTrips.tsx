@@ -1,7 +1,96 @@
-import type { ReactElement } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import type { Booking } from "@ttb/core/schemas/booking";
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { serverNow } from "@/api/serverClock";
 import type { TabProps } from "@/app/navigation";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
+import { List } from "@/components/common/List";
+import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { Segments } from "@/components/common/Segments";
+import { BookingCard } from "@/components/tickets/BookingCard";
+import { SignInPrompt } from "@/components/tickets/SignInPrompt";
+import { useOnline } from "@/hooks/useOnline";
+import { useTicketSync } from "@/hooks/useTicketSync";
+import { useTickets } from "@/stores/tickets";
+import { splitTrips } from "@/utils/bookings";
 
-export function MyTrips(_props: TabProps<"MyTrips">): ReactElement {
-  return <Screen title="MyTrips" />;
+const PERIODS = ["upcoming", "past"] as const;
+
+export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const bookings = useTickets((tickets) => tickets.bookings);
+  const sync = useTicketSync();
+  const { isEnabled: signedIn, refetch } = sync;
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>("upcoming");
+  const [pulled, setPulled] = useState(false);
+
+  useFocusEffect(useCallback(() => void (signedIn && refetch({ cancelRefetch: false })), [signedIn, refetch]));
+
+  const signIn = (): void => navigation.navigate("SignIn");
+  if (!signedIn && bookings.length === 0) {
+    return (
+      <Screen title={t("common.tabs.myTrips")}>
+        <SignInPrompt onSignIn={signIn} />
+      </Screen>
+    );
+  }
+
+  const open = ({ id, status }: Booking): void =>
+    navigation.navigate(status === "confirmed" || status === "cancelled" ? "Ticket" : "PaymentResult", {
+      bookingId: id,
+    });
+  const pull = (): void => {
+    setPulled(true);
+    void refetch().finally(() => setPulled(false));
+  };
+  const empty = (
+    <EmptyState icon="ticket-outline" title={t(`tickets.empty.${period}`)} message={t("tickets.emptyAdvice")}>
+      <Button label={t("tickets.findTrip")} onPress={() => navigation.navigate("Home")} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title={t("common.tabs.myTrips")}
+      scroll={false}
+      top={
+        <>
+          <Segments
+            label={t("common.tabs.myTrips")}
+            options={PERIODS.map((value) => ({ value, label: t(`tickets.periods.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          {!online && bookings.length > 0 && (
+            <Banner
+              tone="neutral"
+              icon="cloud-offline-outline"
+              title={t("common.offline")}
+              message={t("tickets.savedCopy")}
+            />
+          )}
+          {online && !signedIn && (
+            <Banner
+              title={t("tickets.signInToUpdate")}
+              action={{ label: t("booking.signIn.title"), onPress: signIn }}
+            />
+          )}
+        </>
+      }
+    >
+      <List
+        data={splitTrips(bookings, serverNow())[period]}
+        keyExtractor={(booking) => booking.id}
+        renderItem={({ item }) => <BookingCard booking={item} onPress={() => open(item)} />}
+        ListEmptyComponent={bookings.length > 0 ? empty : <QueryState query={sync}>{() => empty}</QueryState>}
+        refreshing={pulled}
+        onRefresh={signedIn ? pull : undefined}
+      />
+    </Screen>
+  );
 }

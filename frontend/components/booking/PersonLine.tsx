@@ -1,0 +1,39 @@
+import type { TicketPassenger } from "@ttb/core/schemas/passenger";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Icon } from "@/components/common/Icon";
+import { Pill } from "@/components/common/Pill";
+import { Row } from "@/components/common/Row";
+import { useFormat } from "@/i18n/useFormat";
+import { countryName } from "@/utils/countries";
+
+interface Props {
+  person: Omit<TicketPassenger, "id">;
+  seat?: string;
+}
+
+export function PersonLine({ person, seat }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const details = [
+    t(`booking.passengerTypes.${person.type}`),
+    countryName(person.nationality, language),
+    person.idNumber,
+  ];
+  return (
+    <Row>
+      <Icon name="person-outline" />
+      <View style={styles.text}>
+        <AppText weight="medium">{person.fullName}</AppText>
+        <AppText variant="caption" color="secondary">
+          {details.join(" · ")}
+        </AppText>
+      </View>
+      {seat ? <Pill label={seat} /> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -1,0 +1,30 @@
+import type { Booking } from "@ttb/core/schemas/booking";
+import type { TFunction } from "i18next";
+import { groupBy } from "@/utils/lists";
+
+/** A seat in a coach has a code like C-12A. */
+export function seatsByCoach(codes: readonly string[]): { coach: string | undefined; seats: string[] }[] {
+  const parts = codes.map((code) => code.split("-").reverse() as [string, string?]);
+  return groupBy(parts, ([, coach]) => coach).map((group) => ({
+    coach: group[0][1],
+    seats: group.map(([seat]) => seat),
+  }));
+}
+
+/** "Coach C · Seats 12A, 12B" */
+export function seatList(codes: readonly string[], t: TFunction): string {
+  return seatsByCoach(codes)
+    .map(({ coach, seats }) => {
+      const list = t("booking.seats", { count: seats.length, seats: seats.join(", ") });
+      return coach ? `${t("seats.sections.coach", { id: coach })} · ${list}` : list;
+    })
+    .join("; ");
+}
+
+/** Where the party sits, or how many they are where places have no numbers. */
+export function placesText({ item, seatCodes, quantity }: Booking, t: TFunction): string {
+  if (item.type === "car") return t("booking.days", { count: item.car.days });
+  if (item.type === "tour") return t("booking.participants", { count: quantity });
+  if (seatCodes.length > 0) return seatList(seatCodes, t);
+  return `${t("common.passengers", { count: quantity })} · ${t("booking.freeSeating")}`;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Icon, type IconName } from "@/components/common/Icon";
+import { colors, space, type ColorName } from "@/theme/tokens";
+import type { Outcome } from "@/utils/paymentOutcome";
+
+const MARKS: Record<Exclude<Outcome, "checking">, { name: IconName; color: ColorName }> = {
+  confirmed: { name: "checkmark-circle", color: "success" },
+  nextStep: { name: "checkmark-circle-outline", color: "accent" },
+  halfPaid: { name: "alert-circle-outline", color: "warning" },
+  failed: { name: "close-circle", color: "danger" },
+  expired: { name: "time-outline", color: "warning" },
+  cancelled: { name: "arrow-undo-circle-outline", color: "secondary" },
+};
+
+export function OutcomeHeadline({ outcome, reason }: { outcome: Outcome; reason?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-live="polite" style={styles.headline}>
+      {outcome === "checking" ? (
+        <ActivityIndicator aria-hidden size="large" color={colors.accent} style={styles.spinner} />
+      ) : (
+        <Icon size={72} {...MARKS[outcome]} />
+      )}
+      <AppText role="heading" aria-level={2} variant="display" center>
+        {t(`booking.outcomes.${outcome}`)}
+      </AppText>
+      {reason ? (
+        <AppText weight="semibold" center>
+          {reason}
+        </AppText>
+      ) : null}
+      <AppText color="secondary" center>
+        {t(`booking.outcomeAdvice.${outcome}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: "center", gap: space.xs, padding: space.md },
+  spinner: { height: 72 },
+});

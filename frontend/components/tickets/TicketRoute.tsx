@@ -1,0 +1,41 @@
+import type { Booking } from "@ttb/core/schemas/booking";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { bookingColor } from "@/components/booking/ServiceLine";
+import { AppText } from "@/components/common/AppText";
+import { Note } from "@/components/common/Note";
+import { Section } from "@/components/common/Section";
+import { Timeline } from "@/components/common/Timeline";
+import { PinMap } from "@/components/maps/PinMap";
+import { useFormat } from "@/i18n/useFormat";
+
+/** Where to be: a trip's stops, borders and notes, a car's pickup, or a tour's meeting point and itinerary. */
+export function TicketRoute({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { item } = booking;
+
+  if (item.type === "trip") {
+    return (
+      <Section title={t("tickets.route")}>
+        <Timeline stops={item.trip.stops} color={bookingColor(booking)} />
+        {item.trip.notes.map((note, index) => (
+          <Note key={index} icon="information-circle-outline" color="text" text={format.text(note)} />
+        ))}
+      </Section>
+    );
+  }
+
+  const pin =
+    item.type === "car"
+      ? { ...item.car.pickup, title: format.name(item.car.pickup) }
+      : { id: item.tour.id, lat: item.tour.meetingLat, lng: item.tour.meetingLng, title: item.tour.meetingPoint };
+  const title = t(item.type === "car" ? "tickets.pickup" : "tickets.meetingPoint");
+  return (
+    <Section title={title}>
+      <AppText weight="medium">{pin.title}</AppText>
+      <PinMap label={title} pins={[pin]} height={150} />
+      {item.type === "tour" && <AppText>{item.tour.descriptions[format.language] ?? item.tour.description}</AppText>}
+    </Section>
+  );
+}

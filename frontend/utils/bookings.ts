@@ -1,0 +1,66 @@
+import { isUnpaid } from "@ttb/core/rules/bookingStates";
+import type { Booking } from "@ttb/core/schemas/booking";
+import type { Car } from "@ttb/core/schemas/car";
+import type { Currency, Language } from "@ttb/core/schemas/common";
+import type { PlaceName } from "@ttb/core/schemas/place";
+
+export function bookingTitle({ item }: Booking, language: Language): string {
+  const name = (place: PlaceName): string => place.names[language] ?? place.name;
+  if (item.type === "trip") return `${name(item.trip.from)} → ${name(item.trip.to)}`;
+  if (item.type === "car") return `${item.car.make} ${item.car.model}`;
+  return item.tour.titles[language] ?? item.tour.title;
+}
+
+export function operatorOf({ item }: Booking): Pick<Car, "operatorName" | "operatorNames" | "contact"> {
+  if (item.type === "trip") return item.trip;
+  return item.type === "car" ? item.car : item.tour;
+}
+
+/** A trip is upcoming until it arrives. One that the traveller gave up is past once its money is back. */
+export function isUpcoming(booking: Booking, now: number): boolean {
+  const givenUp = booking.cancelledBy === "traveller" || booking.status === "expired";
+  if (givenUp) return booking.refunds.some((refund) => refund.status !== "succeeded");
+  return Date.parse(booking.endAt ?? booking.startAt) > now;
+}
+
+/** Holds that came to nothing are not trips, unless money moved. */
+function belongsInMyTrips({ status, refunds }: Booking): boolean {
+  return status === "confirmed" || status === "cancelled" || status === "pending_payment" || refunds.length > 0;
+}
+
+/** The next trip first, and the latest past one first. */
+export function splitTrips(bookings: readonly Booking[], now: number): Record<"upcoming" | "past", Booking[]> {
+  const trips = bookings.filter(belongsInMyTrips).sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  return {
+    upcoming: trips.filter((booking) => isUpcoming(booking, now)),
+    past: trips.filter((booking) => !isUpcoming(booking, now)).reverse(),
+  };
+}
+
+/** The cancellation that the server offered, unless its deadline has passed since. */
+export function openCancellation({ status, cancellation }: Booking, now: number): Booking["cancellation"] {
+  return status === "confirmed" && cancellation && now <= Date.parse(cancellation.until) ? cancellation : null;
+}
+
+/** A hold is paid one currency at a time, in the order of its bookings. */
+export interface PaymentSteps {
+  currencies: Currency[];
+  /** The bookings that the next payment settles. Empty once all are paid. */
+  due: Booking[];
+  paid: Booking[];
+  pending: Booking | undefined;
+}
+
+export function paymentSteps(bookings: readonly Booking[]): PaymentSteps {
+  const open = bookings.filter(({ status }) => isUnpaid(status) || status === "expired");
+  return {
+    currencies: [...new Set(bookings.map((booking) => booking.currency))],
+    due: open.filter((booking) => booking.currency === open[0]?.currency),
+    paid: bookings.filter((booking) => booking.status === "confirmed"),
+    pending: bookings.find((booking) => booking.status === "pending_payment"),
+  };
+}
+
+export function withUpdates(bookings: readonly Booking[], updates: readonly Booking[]): Booking[] {
+  return bookings.map((booking) => updates.find((update) => update.id === booking.id) ?? booking);
+}
