@@ -1,8 +1,8 @@
 import { getSeats, getTrip, listDayFares, searchJourneys, searchTrips } from "@ttb/core/api/catalogue";
 import type { Context } from "@/context";
 import { route, type Route } from "@/middleware/route";
-import { findJourneys } from "@/services/catalogue/journeys";
-import { listLowestFares } from "@/services/catalogue/otherDays";
+import { findJourneys } from "@/services/catalogue/connections/journeys";
+import { listLowestFares } from "@/services/catalogue/departures/otherDays";
 import { readSeatMap } from "@/services/catalogue/seatMap";
 import { describeTrip, findTrips } from "@/services/catalogue/trips";
 

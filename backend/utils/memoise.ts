@@ -1,6 +1,6 @@
-/** Remembers a function of a number. Callers choose the numbers, so it forgets them all when it holds too many. */
-export function memoise<T>(compute: (key: number) => T, most = 4000): (key: number) => T {
-  const known = new Map<number, T>();
+/** Remembers a function's results, and forgets them all when it holds too many. Cheaper to ask than an LRU cache. */
+export function memoise<Value, Key = number>(compute: (key: Key) => Value, most = 4000): (key: Key) => Value {
+  const known = new Map<Key, Value>();
   return (key) => {
     let value = known.get(key);
     if (value === undefined) {

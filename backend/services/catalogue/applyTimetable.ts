@@ -4,10 +4,10 @@ import { deleteParts, insertParts, upsertRecords } from "@/db/catalogue/records"
 import { raiseVersion } from "@/db/catalogue/version";
 import type { Db } from "@/db/database";
 import { inCatalogueTurn } from "./changeCatalogue";
-import { checkTimetable } from "./checkTimetable";
-import { keepSales, type SalesOutcome } from "./keepSales";
-import { hasPart, partIds, type PartReader } from "./parts";
-import { planImport, type ImportPlan } from "./planImport";
+import { checkTimetable } from "./imports/checkTimetable";
+import { keepSales, type SalesOutcome } from "./imports/keepSales";
+import { hasPart, partIds, type PartReader } from "./storage/parts";
+import { planImport, type ImportPlan } from "./imports/planImport";
 import { reviseSnapshot, type Snapshot } from "./snapshot";
 import type { Timetable } from "./timetable";
 

@@ -5,7 +5,7 @@ import type { Database } from "@/db/database";
 import type { Log } from "@/log";
 import { loadStock } from "@/services/rentals/stock";
 import { reviseSnapshot, type Snapshot } from "./snapshot";
-import type { StoredService } from "./stored";
+import type { StoredService } from "./storage/stored";
 import type { CataloguePlace } from "./timetable";
 
 const POLL_MS = 500;

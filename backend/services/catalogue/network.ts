@@ -2,13 +2,13 @@ import type { TripMode } from "@ttb/core/schemas/common";
 import type { Operator } from "@ttb/core/schemas/operator";
 import { entryOf } from "@/utils/entryOf";
 import { inBatches } from "@/utils/inBatches";
-import type { Days } from "./days";
-import type { LoadedPattern, Parts } from "./parts";
+import type { Days } from "./storage/days";
+import type { LoadedPattern, Parts } from "./storage/parts";
 import type { PlaceDirectory } from "./placeDirectory";
-import type { StoredService } from "./stored";
+import type { StoredService } from "./storage/stored";
 import type { CataloguePlace, Fare } from "./timetable";
 
-export interface LoadedService extends StoredService {
+export interface LoadedService extends Omit<StoredService, "schedules"> {
   operator: Operator;
   workings: Working[];
 }
@@ -33,6 +33,7 @@ export interface Sale {
 export interface Link {
   from: CataloguePlace;
   to: CataloguePlace;
+  /** Lowest fare first. */
   sales: Sale[];
   quickestMs: number;
 }
@@ -75,6 +76,11 @@ export async function buildNetwork(
   for await (const batch of inBatches(byPattern)) {
     for (const [pattern, workings] of batch) addPattern(modes[pattern.mode], pattern, workings, places);
   }
+  for (const { arriving } of Object.values(modes)) {
+    for await (const batch of inBatches(arriving.values(), 100)) {
+      for (const link of batch.flat()) link.sales.sort((a, b) => a.fare.adultMinor - b.fare.adultMinor);
+    }
+  }
   return { services, byOperator, modes };
 }
 
@@ -100,9 +106,18 @@ export function workingOn(service: LoadedService, day: number): Working | undefi
   return undefined;
 }
 
+export function storedFormOf({ id, operatorId, number, source, workings }: LoadedService): StoredService {
+  const schedules = workings.map(({ pattern, start, days }): StoredService["schedules"][number] => [
+    pattern.id,
+    start,
+    days.id,
+  ]);
+  return { id, operatorId, number, source, schedules };
+}
+
 function loadService(record: StoredService, parts: Parts, operator: Operator): LoadedService {
   const { id, number, source, schedules } = record;
-  const service: LoadedService = { id, operatorId: operator.id, number, source, schedules, operator, workings: [] };
+  const service: LoadedService = { id, operatorId: operator.id, number, source, operator, workings: [] };
   service.workings = schedules.map(([patternId, start, calendarId]) => ({
     service,
     pattern: parts.patterns.get(patternId)!,

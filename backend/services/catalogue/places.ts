@@ -6,9 +6,9 @@ import { Problem } from "@/problem";
 import { entryOf } from "@/utils/entryOf";
 import { oncePer } from "@/utils/oncePer";
 import { foldWords } from "./foldName";
-import { FIT, keepBest, NameIndex, type Fits } from "./nameIndex";
+import { FIT, keepBest, NameIndex, type Fits } from "./directory/nameIndex";
 import { placeNameOf } from "./placeDirectory";
-import { reachablePlaces, servedPlaces } from "./servedPlaces";
+import { reachablePlaces, servedPlaces } from "./directory/servedPlaces";
 import type { Snapshot } from "./snapshot";
 import type { CataloguePlace } from "./timetable";
 import { todayIn } from "./zones";
@@ -77,9 +77,12 @@ function typedFits(snapshot: Snapshot, words: string[], mode: Mode | undefined):
   if (words.length === 0) return new Map();
   const index = entryOf(stateOf(snapshot).indexes, mode, () => new NameIndex(candidatesOf(snapshot, mode)));
   const fits = index.match(words);
-  // A city's stops follow it, even those that do not bear its name.
-  for (const [city] of [...fits].filter(([, fit]) => fit === FIT.exact)) {
-    for (const stop of snapshot.places.childrenOf(city.id)) {
+  for (const [place] of [...fits].filter(([, fit]) => fit === FIT.exact)) {
+    // "pen" is an airport's code, but more often the start of Penang.
+    const city = snapshot.places.cityOf(place);
+    if (city !== place && (fits.get(city) ?? 0) >= FIT.name) fits.set(city, FIT.exact + FIT.name);
+    // A city's stops follow it, even those that do not bear its name.
+    for (const stop of snapshot.places.childrenOf(place.id)) {
       if (!mode || servedPlaces(snapshot, mode).has(stop)) keepBest(fits, stop, STOP_OF_NAMED_CITY);
     }
   }

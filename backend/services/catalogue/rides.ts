@@ -2,13 +2,12 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ttb/core/rules/time";
 import type { Span } from "@/services/inventory/offer";
 import { runIdOf } from "./ids";
 import { workingOn, type Link, type Sale, type Working } from "./network";
-import type { LoadedClass } from "./parts";
+import type { LoadedClass } from "./storage/parts";
 import { originOf } from "./runs";
-import { clockOf } from "./zones";
+import { clockOf, type Clock } from "./zones";
 
-/** A service day starts within these many hours of UTC's midnight, in every zone. */
-const MOST_AHEAD_MS = 15 * HOUR_MS;
-const MOST_BEHIND_MS = 13 * HOUR_MS;
+/** More than any zone's clocks change by. */
+const CLOCK_CHANGE_MS = 2 * HOUR_MS;
 
 /** A trip as the search handles it: one fare on one run. Times are instants. */
 export class Ride {
@@ -56,13 +55,20 @@ export class Ride {
 
 /** Adds to `rides` those of a link that leave from one instant until before another, in no order. */
 export function collectRides(link: Link, from: number, until: number, rides: Ride[]): void {
+  let clock: Clock | undefined;
+  let offset = 0;
   for (const sale of link.sales) {
-    const { clock, stops } = sale.pattern;
-    const boardsAfter = stops[sale.fare.from]!.depart;
+    if (sale.pattern.clock !== clock) {
+      clock = sale.pattern.clock;
+      offset = clock.offsetAt(from) * MINUTE_MS;
+    }
+    const boardsAfter = sale.pattern.stops[sale.fare.from]!.depart;
     for (const working of sale.workings) {
       const intoDay = (working.start + boardsAfter) * 1000;
-      const lastDay = Math.floor((until - intoDay + MOST_AHEAD_MS) / DAY_MS);
-      for (let day = Math.ceil((from - intoDay - MOST_BEHIND_MS) / DAY_MS); day <= lastDay; day++) {
+      // Arithmetic narrows down the service days, and the clock settles each one that is left.
+      const firstDay = Math.ceil((from + offset - intoDay - CLOCK_CHANGE_MS) / DAY_MS);
+      const lastDay = Math.floor((until + offset - intoDay + CLOCK_CHANGE_MS) / DAY_MS);
+      for (let day = firstDay; day <= lastDay; day++) {
         const departAt = clock.serviceDayStart(day) + intoDay;
         if (departAt >= from && departAt < until && workingOn(working.service, day) === working) {
           rides.push(new Ride(sale, working, day));

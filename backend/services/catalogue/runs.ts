@@ -1,7 +1,7 @@
 import { dayNumberOf } from "@ttb/core/rules/time";
 import { parseRunId, runIdOf } from "./ids";
 import { workingOn, type LoadedService, type Working } from "./network";
-import type { LoadedPattern } from "./parts";
+import type { LoadedPattern } from "./storage/parts";
 import type { Snapshot } from "./snapshot";
 
 /** A vehicle on its day. */

@@ -4,7 +4,7 @@ import { jsonBytes, jsonMembers, toBody } from "@/utils/jsonBytes";
 import { oncePer } from "@/utils/oncePer";
 import { occupancyOf } from "./search";
 import type { Seating } from "./timetable";
-import { requireTripItem, tripIdOf } from "./tripIds";
+import { requireTripItem, tripIdOf } from "./departures/tripIds";
 
 const fragmentsOf = oncePer((seating: Seating) => ({
   seats: seating.seated ? seating.seats.map((seat) => ({ code: seat.code, members: jsonMembers(seat) })) : [],

@@ -1,10 +1,10 @@
 import type { Operator } from "@ttb/core/schemas/operator";
 import type { Stock } from "@/services/rentals/stock";
 import { inBatches } from "@/utils/inBatches";
-import { buildNetwork, type Network } from "./network";
-import { gatherParts, noParts, type PartReader, type Parts } from "./parts";
+import { buildNetwork, storedFormOf, type Network } from "./network";
+import { gatherParts, noParts, type PartReader, type Parts } from "./storage/parts";
 import { PlaceDirectory } from "./placeDirectory";
-import type { StoredService } from "./stored";
+import type { StoredService } from "./storage/stored";
 import type { CataloguePlace } from "./timetable";
 
 /** The whole catalogue at one version. It never changes: a newer one takes its place. */
@@ -37,7 +37,10 @@ export async function reviseSnapshot(
 
   const places = new PlaceDirectory(byId([...(base?.places.all ?? []), ...revision.places]).values());
   const operators = byId([...(base?.operators.values() ?? []), ...revision.operators]);
-  const services = new Map<string, StoredService>(base?.network.services);
+  const services = new Map<string, StoredService>();
+  for await (const batch of inBatches(base?.network.services.values() ?? [], 10_000)) {
+    for (const service of batch) services.set(service.id, storedFormOf(service));
+  }
   for await (const batch of inBatches(revision.services, 10_000)) {
     for (const service of batch) {
       if (service.schedules.length > 0) services.set(service.id, service);

@@ -1,7 +1,7 @@
 import type { Context } from "@/context";
 import type { Offer } from "@/services/inventory/offer";
-import { requireTripItem } from "./tripIds";
-import { tripDetailOf } from "./tripView";
+import { requireTripItem } from "./departures/tripIds";
+import { tripDetailOf } from "./departures/tripView";
 
 /** What a hold needs to know of a trip. The hold checks the sales window, and that the run is not cancelled. */
 export function tripOffer({ catalogue }: Pick<Context, "catalogue">, itemId: string): Offer {

@@ -2,12 +2,12 @@ import type { TripQuery } from "@ttb/core/api/catalogue";
 import type { TripDetail } from "@ttb/core/schemas/trip";
 import type { Context } from "@/context";
 import { jsonBytes, toBody } from "@/utils/jsonBytes";
-import { explainNoTrips } from "./otherDays";
+import { explainNoTrips } from "./departures/otherDays";
 import { byTimeThenPrice, ridesOn } from "./rides";
 import { occupancyOf, refusePastDay, resolveSearch } from "./search";
-import { availabilityOf } from "./seatsLeft";
-import { requireTripItem } from "./tripIds";
-import { tripDetailOf, tripWriterOf } from "./tripView";
+import { availabilityOf } from "./departures/seatsLeft";
+import { requireTripItem } from "./departures/tripIds";
+import { tripDetailOf, tripWriterOf } from "./departures/tripView";
 
 /** The day's direct departures on sale, as a JSON answer. */
 export async function findTrips(context: Context, query: TripQuery): Promise<Buffer> {

@@ -1,7 +1,6 @@
 import { operatorIdOf, serviceIdOf } from "../ids";
 import { seatingOf } from "../seating";
-import { DEFAULT_SALES, type Calendar, type CataloguePlace, type Pattern, type Service } from "../timetable";
-import type { Timetable } from "../timetable";
+import { DEFAULT_SALES, type Calendar, type CataloguePlace, type Pattern, type Service, Timetable } from "../timetable";
 
 export const ZONE = "Asia/Kuala_Lumpur";
 export const DAILY: Calendar = { weekdays: 127, from: "2020-01-01", to: "2099-12-31", added: [], removed: [] };

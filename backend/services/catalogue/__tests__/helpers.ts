@@ -1,9 +1,12 @@
+import { createHold } from "@ttb/core/api/booking";
 import { searchTrips, type TripQuery } from "@ttb/core/api/catalogue";
 import { dayNumberOf, shiftDate } from "@ttb/core/rules/time";
 import { expect } from "vitest";
 import type { TestServer } from "@/__tests__/support/server";
+import { seedBlocks } from "@/db/booking/seededBlocks";
 import { applyTimetable } from "../applyTimetable";
 import type { Service, Timetable } from "../timetable";
+import { tripOffer } from "../tripOffer";
 import { todayIn } from "../zones";
 import { testTimetable, ZONE } from "./buildTimetable";
 
@@ -24,4 +27,16 @@ export function search(server: TestServer, from: string, to: string, query: Part
 
 export async function tripsBetween(...query: Parameters<typeof search>) {
   return (await search(...query)).trips;
+}
+
+/** Holds the given seats, or that many places. */
+export function hold(server: TestServer, itemId: string, seats: string[] | number) {
+  const wanted = typeof seats === "number" ? { quantity: seats } : { seatCodes: seats };
+  return server.api.call(createHold, { body: { items: [{ itemType: "trip", itemId, ...wanted }] } });
+}
+
+/** Marks seats of a trip as sold, by default all of them. */
+export function sellElsewhere(server: TestServer, tripId: string, seats?: string[]) {
+  const { runId, span, units } = tripOffer(server.context, tripId);
+  return seedBlocks(server.context.db, [{ runId, span, units: seats ?? units }]);
 }

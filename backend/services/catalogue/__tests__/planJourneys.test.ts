@@ -2,11 +2,11 @@ import { dayNumberOf, MINUTE_MS } from "@ttb/core/rules/time";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import type { Stock } from "@/services/rentals/stock";
-import { planJourneys } from "../planJourneys";
+import { planJourneys } from "../connections/planJourneys";
 import type { Ride } from "../rides";
 import { resolveSearch } from "../search";
 import { reviseSnapshot } from "../snapshot";
-import { ServiceEncoder } from "../stored";
+import { ServiceEncoder } from "../storage/stored";
 import type { Service } from "../timetable";
 import { testOperator, testPlace, testService } from "./buildTimetable";
 

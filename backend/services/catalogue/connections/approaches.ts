@@ -1,8 +1,8 @@
 import { entryOf } from "@/utils/entryOf";
 import { changeMsAfter, stopsNear, transferMs } from "./changeTimes";
-import type { Link } from "./network";
-import type { Search } from "./search";
-import type { CataloguePlace } from "./timetable";
+import type { Link } from "../network";
+import type { Search } from "../search";
+import type { CataloguePlace } from "../timetable";
 
 /** A link that leads towards the destination. */
 export interface Approach {
@@ -40,20 +40,20 @@ export class Approaches {
   /** For a traveller who got off at a stop and may take one or two more legs. Quickest first. */
   after(stop: CataloguePlace, legsLeft: number): readonly Approach[] {
     if (legsLeft === 1) return this.withOneLeg.get(stop) ?? [];
-    return entryOf(this.withTwoLegs, stop, () =>
-      stopsNear(this.search.snapshot, stop)
-        .filter((near) => !this.destinations.has(near))
-        .flatMap((near) => this.leaving(near, stop, 1))
-        .sort(quickestFirst),
-    );
+    return entryOf(this.withTwoLegs, stop, () => {
+      const stops = stopsNear(this.search.snapshot, stop).filter((near) => !this.destinations.has(near));
+      return this.leaving(stops, 1, stop).sort(quickestFirst);
+    });
   }
 
-  /** The links that leave `stop`, for a traveller now at `arrival` who may take `legsAfter` more after this one. */
-  leaving(stop: CataloguePlace, arrival: CataloguePlace, legsAfter: number): Approach[] {
+  /** The links from these stops, for a traveller who may take `legsAfter` more and who got off at `arrival`, if anywhere. */
+  leaving(stops: CataloguePlace[], legsAfter: number, arrival?: CataloguePlace): Approach[] {
     const approaches: Approach[] = [];
-    for (const link of this.search.network.leaving.get(stop)?.values() ?? []) {
-      const approach = this.approachBy(link, arrival, legsAfter);
-      if (approach) approaches.push(approach);
+    for (const stop of stops) {
+      for (const link of this.search.network.leaving.get(stop)?.values() ?? []) {
+        const approach = this.approachBy(link, arrival ?? stop, legsAfter);
+        if (approach) approaches.push(approach);
+      }
     }
     return approaches;
   }

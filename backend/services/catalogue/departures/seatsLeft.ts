@@ -1,11 +1,11 @@
 import type { Trip } from "@ttb/core/schemas/trip";
 import { countFree, mayFitAt, type RunOccupancy } from "@/services/inventory/availability";
 import { oncePer } from "@/utils/oncePer";
-import type { PlaceDirectory } from "./placeDirectory";
-import type { Ride } from "./rides";
-import type { Fare } from "./timetable";
+import type { PlaceDirectory } from "../placeDirectory";
+import type { Ride } from "../rides";
+import type { Fare } from "../timetable";
 import { seatChangeIdOf } from "./tripIds";
-import { timeIn } from "./zones";
+import { timeIn } from "../zones";
 
 export type Availability = Pick<Trip, "seatsLeft" | "seatsMayFreeAt" | "seatChange">;
 

@@ -6,14 +6,16 @@ import { entryOf } from "@/utils/entryOf";
 import { inBatches } from "@/utils/inBatches";
 import { oncePer } from "@/utils/oncePer";
 import { routeOf, RouteTally, type CityRoute } from "./cityRoutes";
-import type { Snapshot } from "./snapshot";
+import type { Snapshot } from "../snapshot";
 
 const MOST_ROUTES = 10;
 /** Suburbs share their city's departures, but few people book a seat to one. */
 const TRUNK_KILOMETRES = 200;
+/** A vehicle that only calls on its way says less about demand than one that runs for this route. */
+const IN_PASSING = 0.1;
 /** What is left of a route's standing for each route already chosen that shares a city, or starts in its country. */
-const SAME_CITY = 0.6;
-const SAME_COUNTRY = 0.7;
+const SAME_CITY = 0.8;
+const SAME_COUNTRY = 0.8;
 
 const listsOf = oncePer<Snapshot, Map<string, Promise<Route[]>>>(() => new Map());
 
@@ -22,18 +24,17 @@ export function findPopularRoutes(snapshot: Snapshot, mode: TripMode): Promise<R
   return entryOf(listsOf(snapshot), `${mode} ${today}`, async () => {
     const tally = new RouteTally(snapshot.places);
     for await (const batch of inBatches(snapshot.network.services.values())) {
-      tally.add(
-        batch.filter(({ workings }) => workings.some((one) => one.pattern.mode === mode && one.days.last >= today)),
-      );
+      for (const { workings } of batch)
+        tally.add(workings.filter((one) => one.pattern.mode === mode && one.days.last >= today));
     }
     return pickVaried(tally.all).map(routeOf);
   });
 }
 
 /** Frequent service between big places a fair way apart. Of a route's two directions, the one from the bigger place. */
-function standingOf({ from, to, services }: CityRoute): number {
+function standingOf({ from, to, services, endToEnd }: CityRoute): number {
   const reach = Math.min(1, (kilometresBetween(from, to) + 1) / TRUNK_KILOMETRES);
-  return services * reach * (from.weight + 1) ** 0.4 * (to.weight + 1) ** 0.3;
+  return (endToEnd + services * IN_PASSING) * reach * (from.weight + 1) ** 0.2 * (to.weight + 1) ** 0.15;
 }
 
 function pickVaried(routes: CityRoute[]): CityRoute[] {

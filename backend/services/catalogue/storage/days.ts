@@ -1,5 +1,5 @@
 import { dayNumberOf } from "@ttb/core/rules/time";
-import type { Calendar } from "./timetable";
+import type { Calendar } from "../timetable";
 
 /** A calendar in days since 1970, quick to ask. */
 export class Days {
@@ -11,7 +11,10 @@ export class Days {
   private readonly weekdays: number;
   private readonly exceptions = new Map<number, boolean>();
 
-  constructor(calendar: Calendar) {
+  constructor(
+    readonly id: string,
+    calendar: Calendar,
+  ) {
     const added = calendar.added.map(dayNumberOf);
     this.from = dayNumberOf(calendar.from);
     this.to = dayNumberOf(calendar.to);
@@ -25,7 +28,8 @@ export class Days {
   has(day: number): boolean {
     // Day 0 was a Thursday, and bit 0 is Monday.
     return (
-      this.exceptions.get(day) ?? (day >= this.from && day <= this.to && ((this.weekdays >> ((day + 3) % 7)) & 1) === 1)
+      (this.exceptions.size > 0 ? this.exceptions.get(day) : undefined) ??
+      (day >= this.from && day <= this.to && ((this.weekdays >> ((day + 3) % 7)) & 1) === 1)
     );
   }
 }

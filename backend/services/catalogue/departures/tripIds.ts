@@ -1,9 +1,9 @@
 import { Problem } from "@/problem";
-import { parseRunId } from "./ids";
-import { workingOn, type Sale } from "./network";
-import type { LoadedPattern } from "./parts";
-import { Ride } from "./rides";
-import type { Snapshot } from "./snapshot";
+import { parseRunId } from "../ids";
+import { workingOn, type Sale } from "../network";
+import type { LoadedPattern } from "../storage/parts";
+import { Ride } from "../rides";
+import type { Snapshot } from "../snapshot";
 
 // A trip's id is <run>~<boarding stop>~<alighting stop>~<class>. Stops go by place and not by position,
 // so the id outlives an import that adds a stop. A fifth part names the stop for a change of seat.

@@ -3,8 +3,8 @@ import { dateOfDay } from "@ttb/core/rules/time";
 import type { Currency } from "@ttb/core/schemas/common";
 import type { DayFare, NoTrips } from "@ttb/core/schemas/trip";
 import type { Context } from "@/context";
-import { ridesOn, type Ride } from "./rides";
-import { occupancyOf, resolveSearch, type Search } from "./search";
+import { ridesOn, type Ride } from "../rides";
+import { occupancyOf, resolveSearch, type Search } from "../search";
 import { seatsLeftOn } from "./seatsLeft";
 
 const DAYS_IN_STRIP = 7;
@@ -52,7 +52,7 @@ async function nearestDateWithRoom(context: Context, search: Search): Promise<st
 /** The other days that could be on sale, nearest first, and the later of two that are as near. */
 function* daysByDistance({ links, day, today }: Search): Generator<number> {
   let last = today;
-  for (const { pattern } of links.flatMap((link) => link.sales)) last = Math.max(last, today + pattern.salesOpenDays);
+  for (const link of links) for (const { pattern } of link.sales) last = Math.max(last, today + pattern.salesOpenDays);
   for (let step = Math.max(1, day - last); day + step <= last || day - step >= today; step++) {
     if (day + step <= last) yield day + step;
     if (day - step >= today) yield day - step;

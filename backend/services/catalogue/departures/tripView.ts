@@ -1,23 +1,22 @@
 import type { Trip, TripDetail } from "@ttb/core/schemas/trip";
-import { LRUCache } from "lru-cache";
-import { entryOf } from "@/utils/entryOf";
 import { jsonMembers } from "@/utils/jsonBytes";
+import { memoise } from "@/utils/memoise";
 import { oncePer } from "@/utils/oncePer";
-import type { LoadedService, Sale } from "./network";
-import { placeNameOf, type PlaceDirectory } from "./placeDirectory";
-import type { Ride } from "./rides";
-import { originOf } from "./runs";
+import type { LoadedService, Sale } from "../network";
+import { placeNameOf, type PlaceDirectory } from "../placeDirectory";
+import type { Ride } from "../rides";
+import { originOf } from "../runs";
 import type { Availability } from "./seatsLeft";
-import type { Snapshot } from "./snapshot";
+import type { Snapshot } from "../snapshot";
 import { tripIdOf, tripIdTail } from "./tripIds";
 import { bordersOf, minutesBetween, tripStopsOf } from "./tripStops";
-import { timeIn } from "./zones";
+import { timeIn } from "../zones";
 
 type ServiceFields = Pick<Trip, "operatorId" | "operatorName" | "operatorNames" | "serviceNumber">;
 type SaleFields = Omit<Trip, keyof ServiceFields | keyof Availability | "id" | "runId" | "departAt" | "arriveAt">;
 
-/** Each kind then takes 25 MB at most. */
-const MOST_FRAGMENTS = 30_000;
+/** Both kinds together then take about 45 MB at most. */
+const MOST_FRAGMENTS = 50_000;
 
 export function tripDetailOf(places: PlaceDirectory, ride: Ride): Omit<TripDetail, keyof Availability> {
   const { pattern, link } = ride.sale;
@@ -38,19 +37,19 @@ export function tripDetailOf(places: PlaceDirectory, ride: Ride): Omit<TripDetai
 
 /** Writes a Trip as JSON bytes. What is the same on every day is serialised once. */
 export const tripWriterOf = oncePer(({ places }: Snapshot) => {
-  const services = new LRUCache<LoadedService, string>({ max: MOST_FRAGMENTS });
-  const sales = new LRUCache<Sale, string>({ max: MOST_FRAGMENTS });
-  const writeService = (service: LoadedService): string => jsonMembers(serviceFields(service));
-  // The fragment opens with the end of the trip's id.
-  const writeSale = (sale: Sale): string =>
-    jsonMembers({ id: tripIdTail(sale), ...saleFields(places, sale) }).slice('"id":"'.length);
+  const writeService = memoise((service: LoadedService) => jsonMembers(serviceFields(service)), MOST_FRAGMENTS);
+  // A sale's fragment opens with the end of the trip's id.
+  const writeSale = memoise(
+    (sale: Sale) => jsonMembers({ id: tripIdTail(sale), ...saleFields(places, sale) }).slice('"id":"'.length),
+    MOST_FRAGMENTS,
+  );
 
   return (ride: Ride, availability: Availability): string => {
     const { runId, sale } = ride;
     const plain = !availability.seatsMayFreeAt && !availability.seatChange;
     return (
-      `{"id":"${runId}${entryOf(sales, sale, writeSale)},"runId":"${runId}",` +
-      `${entryOf(services, ride.working.service, writeService)},` +
+      `{"id":"${runId}${writeSale(sale)},"runId":"${runId}",` +
+      `${writeService(ride.working.service)},` +
       `"departAt":"${timeIn(sale.link.from.timeZone, ride.departAt)}",` +
       `"arriveAt":"${timeIn(sale.link.to.timeZone, ride.arriveAt)}",` +
       `${plain ? `"seatsLeft":${availability.seatsLeft}` : jsonMembers(availability)}}`

@@ -5,7 +5,7 @@ import { entryOf } from "@/utils/entryOf";
 import { inBatches } from "@/utils/inBatches";
 import { oncePer } from "@/utils/oncePer";
 import { routeOf, RouteTally, type CityRoute } from "./cityRoutes";
-import type { Snapshot } from "./snapshot";
+import type { Snapshot } from "../snapshot";
 
 const directoryOf = oncePer(async (snapshot: Snapshot) => {
   const operators: ListedOperator[] = [];
@@ -38,5 +38,7 @@ export function describeOperator(snapshot: Snapshot, id: string): ListedOperator
 }
 
 function routesOf({ places, network }: Snapshot, operatorId: string): CityRoute[] {
-  return new RouteTally(places).add(network.byOperator.get(operatorId) ?? []).all;
+  const tally = new RouteTally(places);
+  for (const { workings } of network.byOperator.get(operatorId) ?? []) tally.add(workings);
+  return tally.all;
 }

@@ -1,9 +1,9 @@
 import type { BorderCrossing, TripStop } from "@ttb/core/schemas/trip";
 import type { Span } from "@/services/inventory/offer";
-import type { LoadedPattern } from "./parts";
-import { placeNameOf, type PlaceDirectory } from "./placeDirectory";
-import type { Run } from "./runs";
-import { timeIn } from "./zones";
+import type { LoadedPattern } from "../storage/parts";
+import { placeNameOf, type PlaceDirectory } from "../placeDirectory";
+import type { Run } from "../runs";
+import { timeIn } from "../zones";
 
 /**
  * The border checks of a span, by stop. The timetable's own count only where the span crosses their border,

@@ -3,10 +3,10 @@ import type { Context } from "@/context";
 import type { RunOccupancy } from "@/services/inventory/availability";
 import { toBody } from "@/utils/jsonBytes";
 import { planJourneys } from "./planJourneys";
-import type { Ride } from "./rides";
-import { occupancyOf, refusePastDay, resolveSearch } from "./search";
-import { seatsLeftOn } from "./seatsLeft";
-import { tripWriterOf } from "./tripView";
+import type { Ride } from "../rides";
+import { occupancyOf, refusePastDay, resolveSearch } from "../search";
+import { seatsLeftOn } from "../departures/seatsLeft";
+import { tripWriterOf } from "../departures/tripView";
 
 /** Bounds the work on a network that is nearly sold out. What has room by then is the answer. */
 const MOST_PLANS = 12;

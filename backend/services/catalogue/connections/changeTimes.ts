@@ -1,8 +1,8 @@
 import { MINUTE_MS } from "@ttb/core/rules/time";
 import type { TripMode } from "@ttb/core/schemas/common";
-import type { Link } from "./network";
-import type { Snapshot } from "./snapshot";
-import type { CataloguePlace } from "./timetable";
+import type { Link } from "../network";
+import type { Snapshot } from "../snapshot";
+import type { CataloguePlace } from "../timetable";
 
 /** Legs are separate tickets and nobody holds the next vehicle, so these allow for running a little late. */
 const CHANGE_MINUTES: Record<TripMode, number> = { train: 15, bus: 30, ferry: 30 };

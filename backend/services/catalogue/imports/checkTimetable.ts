@@ -1,10 +1,10 @@
 import { dayNumberOf } from "@ttb/core/rules/time";
 import { entryOf } from "@/utils/entryOf";
 import { inBatches } from "@/utils/inBatches";
-import { capacityOf } from "./seating";
-import type { Snapshot } from "./snapshot";
-import type { Calendar, CataloguePlace, Fare, Pattern, Service, Timetable } from "./timetable";
-import { isTimeZone } from "./zones";
+import { capacityOf } from "../seating";
+import type { Snapshot } from "../snapshot";
+import type { Calendar, CataloguePlace, Fare, Pattern, Service, Timetable } from "../timetable";
+import { isTimeZone } from "../zones";
 
 export interface TimetableError {
   serviceId?: string;

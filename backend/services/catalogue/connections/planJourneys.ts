@@ -1,14 +1,20 @@
 import { DAY_MS } from "@ttb/core/rules/time";
+import { entryOf } from "@/utils/entryOf";
 import { Approaches, type Approach } from "./approaches";
-import type { Link } from "./network";
-import { collectRides, ridesOn, type Ride } from "./rides";
-import type { Search } from "./search";
-import type { CataloguePlace } from "./timetable";
-import { clockOf } from "./zones";
+import type { Link } from "../network";
+import { collectRides, ridesOn, type Ride } from "../rides";
+import type { Search } from "../search";
+import type { CataloguePlace } from "../timetable";
+import { clockOf } from "../zones";
 
 const MOST_LEGS = 3;
 /** A journey arrives by the end of the third day after the one searched. */
 const HORIZON_DAYS = 4;
+
+interface FirstLeg {
+  ride: Ride;
+  approach: Approach;
+}
 
 /**
  * The journeys of one to three legs that leave on the day searched and that no other beats on departure, arrival and
@@ -53,25 +59,30 @@ export function planJourneys(search: Search, isUsable: (ride: Ride) => boolean):
     const rival = soonestRide(link, clockOf(link.from.timeZone).midnight(search.day + 1), arrivals[1]!, isUsable);
     if (rival && improve(arrivals, 1, rival.arriveAt)) found.push([rival]);
   }
-  const firstLegs = search.origins
-    .flatMap((origin) => approaches.leaving(origin, origin, MOST_LEGS - 1))
-    .flatMap((approach) => ridesOn([approach.link], search.day).map((ride) => ({ ride, approach })))
-    .sort((a, b) => b.ride.departAt - a.ride.departAt || byPreference(a, b));
-  for (const { ride, approach } of firstLegs) {
-    const hopeful = ride.arriveAt + approach.restMs < arrivals[approach.isLast ? 1 : 2]!;
-    if (hopeful && isUsable(ride)) take([ride], approach);
+  for (const together of firstLegsByDeparture(search, approaches)) {
+    for (const { ride, approach } of together) {
+      const hopeful = ride.arriveAt + approach.restMs < arrivals[approach.isLast ? 1 : 2]!;
+      if (hopeful && isUsable(ride)) take([ride], approach);
+    }
   }
   // Of those that leave together, an earlier find may have been beaten by a later one.
   return found.filter((legs) => !found.some((other) => other !== legs && isAsGood(other, legs))).reverse();
 }
 
-/** Among equals the first one tried wins: a direct trip, then a change at the bigger stop, then the lower fare. */
-function byPreference(a: { ride: Ride; approach: Approach }, b: { ride: Ride; approach: Approach }): number {
-  return (
-    Number(b.approach.isLast) - Number(a.approach.isLast) ||
-    b.approach.link.to.weight - a.approach.link.to.weight ||
-    a.ride.sale.fare.adultMinor - b.ride.sale.fare.adultMinor
-  );
+/**
+ * The latest first. Of equal journeys the one tried first is kept, so those that leave together come in this order:
+ * direct trips, then changes at bigger stops, and each link's lowest fare first.
+ */
+function firstLegsByDeparture(search: Search, approaches: Approaches): FirstLeg[][] {
+  const ways = approaches.leaving(search.origins, MOST_LEGS - 1);
+  ways.sort((a, b) => Number(b.isLast) - Number(a.isLast) || b.link.to.weight - a.link.to.weight);
+  const byDeparture = new Map<number, FirstLeg[]>();
+  for (const approach of ways) {
+    for (const ride of ridesOn([approach.link], search.day)) {
+      entryOf(byDeparture, ride.departAt, () => []).push({ ride, approach });
+    }
+  }
+  return [...byDeparture].sort(([a], [b]) => b - a).map(([, together]) => together);
 }
 
 function improve(timesByLegs: number[], legs: number, time: number): boolean {

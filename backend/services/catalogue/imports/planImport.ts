@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import { inBatches } from "@/utils/inBatches";
-import { hasPart } from "./parts";
-import type { Revision, Snapshot } from "./snapshot";
-import { ServiceEncoder, type StoredService } from "./stored";
-import type { Timetable } from "./timetable";
+import { storedFormOf, type LoadedService } from "../network";
+import { hasPart } from "../storage/parts";
+import type { Revision, Snapshot } from "../snapshot";
+import { ServiceEncoder, type StoredService } from "../storage/stored";
+import type { Timetable } from "../timetable";
 
 export interface ImportPlan {
   /** Only what differs from the catalogue. */
@@ -26,14 +27,14 @@ export async function planImport(timetable: Timetable, base: Snapshot): Promise<
       kept.add(stored.id);
       if (stored.schedules.length === 0) removed.push(...(old ? [stored] : []));
       else if (!old) added.push(stored);
-      else if (contentOf(old) !== contentOf(stored)) changed.push(stored);
+      else if (contentOf(storedFormOf(old)) !== contentOf(stored)) changed.push(stored);
     }
   }
 
   const isReplaced = replacedBy(timetable);
   for (const old of base.network.services.values()) {
     if (!isReplaced(old) || kept.has(old.id)) continue;
-    removed.push({ id: old.id, operatorId: old.operatorId, number: old.number, source: old.source, schedules: [] });
+    removed.push({ ...storedFormOf(old), schedules: [] });
   }
 
   return {
@@ -54,7 +55,7 @@ function contentOf({ operatorId, number, source, schedules }: StoredService): st
   return JSON.stringify([operatorId, number, source, schedules]);
 }
 
-function replacedBy({ replaces, source, operators }: Timetable): (service: StoredService) => boolean {
+function replacedBy({ replaces, source, operators }: Timetable): (service: LoadedService) => boolean {
   if (replaces === "source") return (service) => service.source === source;
   const operatorIds = new Set(replaces === "operators" ? operators.map((operator) => operator.id) : []);
   return (service) => operatorIds.has(service.operatorId);

@@ -2,10 +2,10 @@ import { entryOf } from "@/utils/entryOf";
 import { inBatches } from "@/utils/inBatches";
 import { oncePer } from "@/utils/oncePer";
 import { Days } from "./days";
-import { digest } from "./ids";
+import { digest } from "../ids";
 import { readFare, type StoredPattern, type StoredService } from "./stored";
-import type { Calendar, Fare, Pattern, Seating, TravelClass } from "./timetable";
-import { clockOf, type Clock } from "./zones";
+import type { Calendar, Fare, Pattern, Seating, TravelClass } from "../timetable";
+import { clockOf, type Clock } from "../zones";
 
 export interface LoadedClass extends Omit<TravelClass, "seating"> {
   /** Stands for the class in a trip's id. */
@@ -17,6 +17,7 @@ export interface LoadedClass extends Omit<TravelClass, "seating"> {
 }
 
 export interface LoadedPattern extends Omit<Pattern, "classes" | "fares"> {
+  id: string;
   classes: LoadedClass[];
   fares: Required<Fare>[];
   clock: Clock;
@@ -47,25 +48,27 @@ export function hasPart(parts: Parts, id: string): boolean {
 export async function gatherParts(services: Iterable<StoredService>, known: Parts, read: PartReader): Promise<Parts> {
   const [patternIds, calendarIds] = [new Set<string>(), new Set<string>()];
   for await (const batch of inBatches(services, 10_000)) {
-    for (const [patternId, , calendarId] of batch.flatMap((service) => service.schedules)) {
-      patternIds.add(patternId);
-      calendarIds.add(calendarId);
+    for (const { schedules } of batch) {
+      for (const [patternId, , calendarId] of schedules) {
+        patternIds.add(patternId);
+        calendarIds.add(calendarId);
+      }
     }
   }
 
   const parts = noParts();
   const calendars = await read<Calendar>([...calendarIds].filter((id) => !known.calendars.has(id)));
-  for (const id of calendarIds) parts.calendars.set(id, known.calendars.get(id) ?? new Days(partIn(calendars, id)));
+  for (const id of calendarIds) parts.calendars.set(id, known.calendars.get(id) ?? new Days(id, partIn(calendars, id)));
 
-  const classes = new Map<string, LoadedClass>();
   const seatings = new Map(known.seatings);
+  const loadPattern = patternLoader(seatings);
   for await (const batch of inBatches(patternIds, 2000)) {
     const stored = await read<StoredPattern>(batch.filter((id) => !known.patterns.has(id)));
     const seatingIds = new Set([...stored.values()].flatMap((one) => one.classes.map(({ seatingId }) => seatingId)));
     for (const entry of await read<Seating>([...seatingIds].filter((id) => !seatings.has(id)))) seatings.set(...entry);
 
     for (const id of batch) {
-      const pattern = known.patterns.get(id) ?? loadPattern(partIn(stored, id), seatings, classes);
+      const pattern = known.patterns.get(id) ?? loadPattern(id, partIn(stored, id));
       parts.patterns.set(id, pattern);
       for (const { seatingId, seating } of pattern.classes) parts.seatings.set(seatingId, seating);
     }
@@ -73,19 +76,34 @@ export async function gatherParts(services: Iterable<StoredService>, known: Part
   return parts;
 }
 
-function loadPattern(
-  stored: StoredPattern,
-  seatings: Map<string, Seating>,
-  classes: Map<string, LoadedClass>,
-): LoadedPattern {
-  return {
-    ...stored,
+/** Patterns differ mostly in times and fares. Keeping one copy of all else nearly halves their memory. */
+function patternLoader(seatings: Map<string, Seating>): (id: string, stored: StoredPattern) => LoadedPattern {
+  const copies = new Map<string, unknown>();
+  const classLists = new Map<string, LoadedClass[]>();
+  const shared = <T>(value: T): T => entryOf(copies, JSON.stringify(value), () => value) as T;
+  const loadClasses = (classes: StoredPattern["classes"]) =>
+    classes.map((one) => loadClass(one, partIn(seatings, one.seatingId)));
+  return (id, stored) => ({
+    id,
+    mode: stored.mode,
+    kind: shared(stored.kind),
+    timeZone: shared(stored.timeZone),
     clock: clockOf(stored.timeZone),
-    classes: stored.classes.map((one) =>
-      entryOf(classes, JSON.stringify(one), () => loadClass(one, partIn(seatings, one.seatingId))),
-    ),
+    stops: stored.stops.map(({ placeId, arrive, depart, border }) => ({
+      placeId: shared(placeId),
+      arrive,
+      depart,
+      border: border && shared(border),
+    })),
+    classes: entryOf(classLists, JSON.stringify(stored.classes), () => loadClasses(stored.classes)),
     fares: stored.fares.map(readFare),
-  };
+    boarding: shared(stored.boarding),
+    notes: shared(stored.notes),
+    salesOpenDays: stored.salesOpenDays,
+    salesCloseMinutes: stored.salesCloseMinutes,
+    cancelPolicy: stored.cancelPolicy,
+    cancelCutoffHours: stored.cancelCutoffHours,
+  });
 }
 
 const seatCodesOf = oncePer((seating: Seating & { seated: true }) => seating.seats.map((seat) => seat.code));

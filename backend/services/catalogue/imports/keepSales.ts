@@ -12,10 +12,10 @@ import type { Span } from "@/services/inventory/offer";
 import { retimeBooking } from "@/services/inventory/retime";
 import { entryOf } from "@/utils/entryOf";
 import type { TimetableError } from "./checkTimetable";
-import { runById, type Run } from "./runs";
-import type { Snapshot } from "./snapshot";
-import { stopIndexOf, stopKeyOf } from "./tripIds";
-import { minutesBetween, tripStopsOf } from "./tripStops";
+import { runById, type Run } from "../runs";
+import type { Snapshot } from "../snapshot";
+import { stopIndexOf, stopKeyOf } from "../departures/tripIds";
+import { minutesBetween, tripStopsOf } from "../departures/tripStops";
 
 /** No run takes longer from its service day to its last stop. */
 const LONGEST_RUN_DAYS = 7;

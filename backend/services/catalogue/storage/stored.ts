@@ -1,7 +1,7 @@
 import type { Currency } from "@ttb/core/schemas/common";
 import { entryOf } from "@/utils/entryOf";
-import { digest } from "./ids";
-import type { Calendar, Fare, Pattern, Seating, Service, TravelClass } from "./timetable";
+import { digest } from "../ids";
+import type { Calendar, Fare, Pattern, Seating, Service, TravelClass } from "../timetable";
 
 /** How services are written to the database: what many of them share is stored once, and named by its hash. */
 export interface StoredService extends Omit<Service, "schedules"> {

@@ -1,6 +1,6 @@
 import { entryOf } from "@/utils/entryOf";
-import { foldWords } from "./foldName";
-import type { CataloguePlace } from "./timetable";
+import { foldWords } from "../foldName";
+import type { CataloguePlace } from "../timetable";
 
 /** How well a text fits a place. One step is worth ten times the place's size. */
 export const FIT = { exact: 1000, name: 2, alias: 1, word: 0, inside: -0.5 } as const;

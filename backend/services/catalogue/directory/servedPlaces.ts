@@ -1,8 +1,8 @@
 import { TRIP_MODES, type Mode } from "@ttb/core/schemas/common";
 import { entryOf } from "@/utils/entryOf";
 import { oncePer } from "@/utils/oncePer";
-import type { Snapshot } from "./snapshot";
-import type { CataloguePlace } from "./timetable";
+import type { Snapshot } from "../snapshot";
+import type { CataloguePlace } from "../timetable";
 
 const servedByMode = oncePer<Snapshot, Map<Mode, Set<CataloguePlace>>>(() => new Map());
 
