@@ -3,9 +3,10 @@ import { removePassenger, savePassenger, updatePassenger } from "@ttb/core/api/a
 import type { PassengerInput } from "@ttb/core/schemas/passenger";
 import { call } from "@/api/client";
 import { queryClient } from "@/api/queryClient";
+import { SAVED_PASSENGERS_KEY } from "./useSavedPassengers";
 
 function refreshList(): void {
-  void queryClient.invalidateQueries({ queryKey: ["passengers"] });
+  void queryClient.invalidateQueries({ queryKey: SAVED_PASSENGERS_KEY });
 }
 
 /** Adds a passenger, or changes the one with this id. */

@@ -1,9 +1,11 @@
 import type { Route } from "@ttb/core/schemas/operator";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { ScreenProps } from "@/app/navigation";
 import { Button } from "@/components/common/Button";
-import { Checkbox } from "@/components/common/Checkbox";
+import { Icon } from "@/components/common/Icon";
+import { ListRow } from "@/components/common/ListRow";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { OperatorFacts } from "@/components/operators/OperatorFacts";
@@ -20,6 +22,7 @@ export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactE
   const format = useFormat();
   const query = useOperator(operatorId);
   const { preferredOperatorIds, togglePreferredOperator } = usePreferences();
+  const preferred = preferredOperatorIds.includes(operatorId);
   const mode = query.data?.mode;
   const routeless = mode === "car" || mode === "tour" ? mode : null;
 
@@ -48,15 +51,18 @@ export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactE
       <QueryState query={query}>
         {(operator) => {
           const about = (
-            <>
-              <Checkbox
-                label={t("catalogue.operators.prefer")}
+            <View>
+              <ListRow
+                role="checkbox"
+                aria-checked={preferred}
+                icon={preferred ? "star" : "star-outline"}
+                title={t("catalogue.operators.prefer")}
                 caption={t("catalogue.operators.preferHint")}
-                checked={preferredOperatorIds.includes(operatorId)}
-                onChange={() => togglePreferredOperator(operatorId)}
+                right={<Icon name={preferred ? "checkbox" : "square-outline"} size={24} color="accent" />}
+                onPress={() => togglePreferredOperator(operatorId)}
               />
               <OperatorFacts {...operator} />
-            </>
+            </View>
           );
           return routeless ? about : <OperatorRoutes routes={operator.routes} header={about} onChoose={searchRoute} />;
         }}

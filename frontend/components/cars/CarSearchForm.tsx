@@ -100,8 +100,8 @@ export function CarSearchForm({ city, today, onPickCity, onSearch }: Props): Rea
       <Button
         label={t("common.search")}
         icon="search"
-        disabled={!city || Object.values(faults).some(Boolean)}
-        onPress={() => city && onSearch({ city: city.id, ...search })}
+        disabled={Object.values(faults).some(Boolean)}
+        onPress={() => (city ? onSearch({ city: city.id, ...search }) : onPickCity())}
       />
     </View>
   );

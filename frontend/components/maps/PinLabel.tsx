@@ -18,7 +18,7 @@ export function PinLabel({ title, box, muted, selected, onPress }: Props): React
   const ink = muted ? "secondary" : "text";
   const pill = (
     <View style={[styles.pill, muted && styles.muted, selected && styles.selected]}>
-      <AppText variant="caption" color={selected ? "onPill" : ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" center color={selected ? "onPill" : ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
     </View>
@@ -40,8 +40,8 @@ export function PinLabel({ title, box, muted, selected, onPress }: Props): React
 const styles = StyleSheet.create({
   spot: { position: "absolute", alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
   pill: {
-    maxWidth: "100%",
-    paddingHorizontal: space.sm + 2,
+    width: "100%",
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.background,

@@ -7,13 +7,14 @@ import { Icon } from "@/components/common/Icon";
 import { colors, radius, space } from "@/theme/tokens";
 import { PinLabel } from "./PinLabel";
 import { MAP_HEIGHT, type PinMapProps } from "./pins";
-import { laySketch, type PlacedPin } from "./sketchLayout";
+import { anchorOn, laySketch, type PlacedPin } from "./sketchLayout";
 
 function Dot({ x, y, label, muted }: PlacedPin & { muted: boolean }): ReactElement {
   const color = muted ? colors.secondary : colors.accent;
+  const end = label && anchorOn(label, { x, y });
   return (
     <G>
-      {label && <Line x1={x} y1={y} x2={label.x + label.width / 2} y2={label.y + label.height / 2} stroke={color} />}
+      {end && <Line x1={x} y1={y} x2={end.x} y2={end.y} stroke={color} />}
       {!muted && <Circle cx={x} cy={y} r={13} fill={color} opacity={0.15} />}
       <Circle cx={x} cy={y} r={muted ? 5 : 7} fill={color} stroke={colors.background} strokeWidth={2} />
     </G>

@@ -26,10 +26,10 @@ export interface Sketch {
 
 const KM_PER_DEGREE = 111.2;
 const MARGIN = 44;
-const EDGE = 6;
+const STEP = 4;
 const MAX_SCALE_LENGTH = 90;
-const DOT = 16;
-const LABEL = { height: 32, padding: 24, maxWidth: 190, narrowLetter: 7, wideLetter: 12.5 };
+const DOT = 26;
+const LABEL = { height: 32, padding: 24, maxWidth: 180, narrowLetter: 7, wideLetter: 12.5 };
 
 function roundDistanceWithin(kilometres: number): number {
   const power = 10 ** Math.floor(Math.log10(kilometres));
@@ -45,19 +45,26 @@ function labelWidth(title: string): number {
   return Math.min(LABEL.maxWidth, LABEL.padding + letters.reduce((total, width) => total + width, 0));
 }
 
+/** Where a leader line from the point meets the label: on the line between the centres of its two round ends. */
+export function anchorOn(label: Box, { x }: Point): Point {
+  const end = label.height / 2;
+  return { x: Math.max(label.x + end, Math.min(x, label.x + label.width - end)), y: label.y + end };
+}
+
 /** The free spot inside the frame that is nearest to a pin. */
 function placeLabel(at: Point, width: number, frame: Size, taken: readonly Box[]): Box | null {
-  const { height } = LABEL;
-  const within = (value: number, most: number): number => Math.max(EDGE, Math.min(value, most - EDGE));
-  const spots = [-1, 1, 0, -2, 2, -3, 3].flatMap((row) =>
-    [0, 1, -1].map((column) => ({
-      x: within(at.x - width / 2 + column * (width / 2 + DOT), frame.width - width),
-      y: within(at.y - height / 2 + row * height, frame.height - height),
-      width,
-      height,
-    })),
-  );
-  return spots.find((spot) => !taken.some((box) => overlap(spot, box))) ?? null;
+  let best: { spot: Box; distance: number } | null = null;
+  for (let y = STEP; y + LABEL.height < frame.height - STEP; y += STEP) {
+    for (let x = STEP; x + width < frame.width - STEP; x += STEP) {
+      const spot = { x, y, width, height: LABEL.height };
+      const anchor = anchorOn(spot, at);
+      // Labels beside their pins leave more room than labels above and below them.
+      const distance = Math.hypot(anchor.x - at.x, 2 * (anchor.y - at.y));
+      if (distance < (best?.distance ?? Infinity) && !taken.some((box) => overlap(spot, box)))
+        best = { spot, distance };
+    }
+  }
+  return best?.spot ?? null;
 }
 
 /** Lays pins out to scale, north up, with labels that cover neither each other, a pin, the scale bar nor the compass. */

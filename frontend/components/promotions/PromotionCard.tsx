@@ -21,7 +21,6 @@ export function PromotionCard({ promotion, onCopy }: Props): ReactElement {
   const format = useFormat();
   const { code, currency, mode, percentOff, maxDiscountMinor, minSpendMinor, maxUses, maxUsesPerUser } = promotion;
   const terms = [
-    t("catalogue.promotions.currency", { currency }),
     t("catalogue.promotions.cap", { amount: format.money(maxDiscountMinor, currency) }),
     minSpendMinor > 0 && t("catalogue.promotions.minSpend", { amount: format.money(minSpendMinor, currency) }),
     mode === "all" &&

@@ -14,8 +14,9 @@ import { space } from "@/theme/tokens";
 export function PromotionHeadline({ promotion }: { promotion: Promotion }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { code, mode, percentOff, titles, validTo } = promotion;
+  const { code, currency, mode, percentOff, titles, validTo } = promotion;
   const title = format.text(titles);
+  const covers = t(mode === "all" ? "catalogue.promotions.allModes" : `common.modes.${mode}`);
   return (
     <View style={styles.headline}>
       <Row spread wrap>
@@ -24,11 +25,7 @@ export function PromotionHeadline({ promotion }: { promotion: Promotion }): Reac
       </Row>
       {title ? <AppText variant="row">{title}</AppText> : null}
       <Row wrap style={styles.facts}>
-        {mode === "all" ? (
-          <Note icon="pricetag-outline" text={t("catalogue.promotions.allModes")} />
-        ) : (
-          <Note icon={modeIcons[mode]} text={t(`common.modes.${mode}`)} />
-        )}
+        <Note icon={mode === "all" ? "pricetag-outline" : modeIcons[mode]} text={`${covers} · ${currency}`} />
         <Note icon="calendar-outline" text={t("catalogue.promotions.until", { date: format.date(validTo) })} />
       </Row>
     </View>

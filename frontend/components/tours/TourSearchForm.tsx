@@ -55,8 +55,8 @@ export function TourSearchForm({ city, today, onPickCity, onSearch }: Props): Re
       <Button
         label={t("common.search")}
         icon="search"
-        disabled={!city || past}
-        onPress={() => city && onSearch({ city: city.id, date, participants })}
+        disabled={past}
+        onPress={() => (city ? onSearch({ city: city.id, date, participants }) : onPickCity())}
       />
     </View>
   );

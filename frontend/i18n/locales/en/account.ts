@@ -28,7 +28,7 @@ export const account = {
     worth: "Worth {{amount}}",
     history: "History",
     rules:
-      "You get 1% of what you pay back as points, in the currency that you paid in. Points can cover up to half of a booking.",
+      "Every booking earns 1% back in points, kept in the currency you paid in. Points can cover up to half of a booking.",
     none: "No points yet",
     book: "Book a trip",
     opening: "Opening balance",

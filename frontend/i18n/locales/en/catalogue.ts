@@ -13,10 +13,9 @@ export const catalogue = {
   promotions: {
     title: "Promotions",
     percentOff: "{{percent}}% off",
-    allModes: "All bookings",
+    allModes: "All",
     until: "Until {{date}}",
     howTo: "Enter a code at checkout. One code per booking.",
-    currency: "For prices in {{currency}}",
     cap: "Up to {{amount}} off",
     minSpend: "Spend at least {{amount}}",
     tourCap: "At most {{percent}}% on tours",

@@ -15,10 +15,9 @@ export const catalogue: typeof en = {
   promotions: {
     title: "Promo",
     percentOff: "Diskon {{percent}}%",
-    allModes: "Semua pesanan",
+    allModes: "Semua",
     until: "Hingga {{date}}",
     howTo: "Masukkan kode saat pembayaran. Satu kode per pesanan.",
-    currency: "Untuk harga dalam {{currency}}",
     cap: "Diskon hingga {{amount}}",
     minSpend: "Belanja minimal {{amount}}",
     tourCap: "Maksimal {{percent}}% untuk tur",

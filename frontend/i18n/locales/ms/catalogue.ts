@@ -15,10 +15,9 @@ export const catalogue: typeof en = {
   promotions: {
     title: "Promosi",
     percentOff: "Diskaun {{percent}}%",
-    allModes: "Semua tempahan",
+    allModes: "Semua",
     until: "Hingga {{date}}",
     howTo: "Masukkan kod semasa pembayaran. Satu kod bagi setiap tempahan.",
-    currency: "Untuk harga dalam {{currency}}",
     cap: "Diskaun sehingga {{amount}}",
     minSpend: "Belanja minimum {{amount}}",
     tourCap: "Maksimum {{percent}}% untuk lawatan",

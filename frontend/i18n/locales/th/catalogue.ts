@@ -15,10 +15,9 @@ export const catalogue: typeof en = {
   promotions: {
     title: "โปรโมชัน",
     percentOff: "ลด {{percent}}%",
-    allModes: "ทุกการจอง",
+    allModes: "ทุกประเภท",
     until: "ถึง {{date}}",
     howTo: "กรอกรหัสตอนชำระเงิน ใช้ได้หนึ่งรหัสต่อการจอง",
-    currency: "สำหรับราคาสกุล {{currency}}",
     cap: "ลดสูงสุด {{amount}}",
     minSpend: "ยอดขั้นต่ำ {{amount}}",
     tourCap: "ทัวร์ลดได้สูงสุด {{percent}}%",

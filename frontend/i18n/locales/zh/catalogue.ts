@@ -15,10 +15,9 @@ export const catalogue: typeof en = {
   promotions: {
     title: "优惠",
     percentOff: "减 {{percent}}%",
-    allModes: "所有预订",
+    allModes: "不限",
     until: "有效期至 {{date}}",
     howTo: "结账时输入优惠码，每笔订单限用一个。",
-    currency: "适用于 {{currency}} 票价",
     cap: "最多减 {{amount}}",
     minSpend: "最低消费 {{amount}}",
     tourCap: "旅游行程最多减 {{percent}}%",
