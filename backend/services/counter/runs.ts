@@ -6,7 +6,7 @@ import { Problem } from "@/problem";
 import { foldName } from "@/services/catalogue/foldName";
 import { runById, runOf, type Run } from "@/services/catalogue/runs";
 import type { Snapshot } from "@/services/catalogue/snapshot";
-import { tripStopsOf } from "@/services/catalogue/tripStops";
+import { tripStopsOf } from "@/services/catalogue/departures/tripStops";
 import { countFree } from "@/services/inventory/availability";
 import { readOccupancy } from "@/services/inventory/occupancy";
 import type { Span } from "@/services/inventory/offer";
