@@ -39,7 +39,7 @@ export function PassengerForm({ title, index, party, saved, needs, onChange, ref
   const { values } = form;
 
   const report = useEffectEvent(onChange);
-  useEffect(() => report(values), [values]);
+  useEffect(() => void report(values), [values]);
 
   // The lead passenger is most often the one who was saved last.
   const usual = index === 0 ? saved[0] : undefined;
