@@ -34,12 +34,12 @@ export function onUnauthorized(listener: () => void): () => void {
 export async function send<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
   try {
     const response = await http.request<Body>(request);
-    useReachability.setState({ answering: true });
+    useReachability.setState({ online: true });
     return response;
   } catch (error) {
     if (isCancel(error)) throw error;
     if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) throw new ApiError("timeout");
-    useReachability.setState({ answering: false });
+    useReachability.setState({ online: false });
     throw new ApiError("offline");
   }
 }

@@ -2,5 +2,5 @@ import { useReachability } from "@/api/reachability";
 
 /** False when the device has no network, or the server has stopped answering. */
 export function useOnline(): boolean {
-  return useReachability(({ connected, answering }) => connected && answering);
+  return useReachability(({ online }) => online);
 }

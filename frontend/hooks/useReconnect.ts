@@ -4,7 +4,7 @@ import { call } from "@/api/client";
 import { queryClient } from "@/api/queryClient";
 import { useOnline } from "./useOnline";
 
-const PROBE_EVERY_MS = 3000;
+const PROBE_EVERY_MS = 2000;
 
 /** While offline, keeps asking the server; once it answers, reloads what is on screen. */
 export function useReconnect(): void {

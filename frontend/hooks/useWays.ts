@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { getTrip, listDayFares, searchJourneys, searchTrips, type TripQuery } from "@ttb/core/api/catalogue";
-import type { DayFare, TripDetail } from "@ttb/core/schemas/trip";
+import type { DayFare, Trip, TripDetail } from "@ttb/core/schemas/trip";
 import { useMemo } from "react";
 import { apiQuery } from "@/api/queryClient";
+import { dateOf } from "@/utils/time";
 import { directWays, hasRoom, journeyWays, type NoWays, type Way } from "@/utils/ways";
 
 const REFRESH_MS = 30_000;
@@ -44,6 +45,22 @@ export function useWays(query: TripQuery, arrivalAt?: string): WaysQuery {
 
 export function useDayFares(query: TripQuery): DayFare[] {
   return useQuery({ ...apiQuery(listDayFares, { query }), placeholderData: keepPreviousData }).data?.days ?? [];
+}
+
+/** The classes of a trip's vehicle in which the party can pick seats, cheapest first. */
+export function useClassesOf(trip: Trip, passengers: number, enabled: boolean): Trip[] {
+  const query = {
+    mode: trip.mode,
+    from: trip.fromPlaceId,
+    to: trip.toPlaceId,
+    date: dateOf(trip.departAt),
+    passengers,
+  };
+  const { data } = useQuery({ ...apiQuery(searchTrips, { query }), enabled });
+  const vehicle = directWays(enabled && data ? data.trips : []).find((way) =>
+    way.trips.some(({ id }) => id === trip.id),
+  );
+  return vehicle?.trips.filter((other) => other.seated && other.seatsLeft >= passengers) ?? [];
 }
 
 export function useTripDetail(id: string): UseQueryResult<TripDetail> {

@@ -71,7 +71,10 @@ export function broughtUpToDate(search: Search, today: string): Search {
 export const searchKey = ({ mode, places }: Search): string => [mode, ...places.map((place) => place.id)].join(" ");
 
 /** What to ask for the way out or, given when that arrives, for the way back. */
-export function legQuery({ mode, from, to, date, returnDate, passengers }: TripSearch, arrivalAt?: string): TripQuery {
+export function legQuery(
+  { mode, from, to, date, returnDate, passengers = 1 }: TripSearch,
+  arrivalAt?: string,
+): TripQuery {
   if (!arrivalAt) return { mode, from, to, date, passengers };
   const arrivalDate = dateOf(arrivalAt);
   return {

@@ -33,6 +33,15 @@ export function withPicks(selection: Selection, tripId: string, codes: string[])
   return { ...selection, picks: { ...selection.picks, [tripId]: codes } };
 }
 
+export const isConnection = ({ outbound, inbound }: Selection, trip: Trip): boolean =>
+  (outbound.includes(trip) ? outbound : inbound).length > 1;
+
+/** Puts another class of the same vehicle in a leg's place. */
+export function withLegReplaced(selection: Selection, tripId: string, other: Trip): Selection {
+  const replace = (legs: Trip[]): Trip[] => legs.map((leg) => (leg.id === tripId ? other : leg));
+  return { ...selection, outbound: replace(selection.outbound), inbound: replace(selection.inbound) };
+}
+
 /** A pick beyond the party's size replaces the oldest one. */
 export function withSeatToggled(selection: Selection, tripId: string, code: string): Selection {
   return withPicks(selection, tripId, toggled(picksOf(selection, tripId), code).slice(-selection.passengers));

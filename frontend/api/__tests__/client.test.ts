@@ -41,7 +41,7 @@ it("tells a slow server from an unreachable one, and from a proxy's error page",
   const outcome = async (answer) => {
     answerCalls({ "get /points": answer });
     const { code } = await call(getPoints, {}).catch((error) => error);
-    return [code, useReachability.getState().answering];
+    return [code, useReachability.getState().online];
   };
   expect(await outcome(failWith(AxiosError.ETIMEDOUT))).toEqual(["timeout", true]);
   expect(await outcome(failWith(AxiosError.ERR_NETWORK))).toEqual(["offline", false]);

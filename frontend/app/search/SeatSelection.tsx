@@ -9,13 +9,15 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { PriceList } from "@/components/common/PriceList";
 import { OfflineBanner, QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { ClassPicker } from "@/components/seats/ClassPicker";
 import { LegSummary } from "@/components/seats/LegSummary";
 import { SeatPicker } from "@/components/seats/SeatPicker";
 import { useHoldSelection } from "@/hooks/useHoldSelection";
 import { useOnline } from "@/hooks/useOnline";
 import { useSeatPicks } from "@/hooks/useSeatPicks";
+import { useClassesOf } from "@/hooks/useWays";
 import { useSelection } from "@/stores/selection";
-import { firstUnfinishedStep, seatedLegs, totalOf } from "@/utils/selection";
+import { firstUnfinishedStep, isConnection, seatedLegs, totalOf, withLegReplaced } from "@/utils/selection";
 
 type Props = ScreenProps<"SeatSelection">;
 
@@ -29,6 +31,8 @@ function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactEle
   const { passengers } = selection;
   const steps = seatedLegs(selection).length;
   const last = step === steps - 1;
+  // A direct trip's class was chosen on its card; a connection comes in its cheapest.
+  const classes = useClassesOf(trip, passengers, isConnection(selection, trip));
 
   const returnToUnfinished = (): boolean => {
     const unfinished = firstUnfinishedStep(useSelection.getState());
@@ -61,7 +65,19 @@ function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactEle
       title={t("seats.title", { count: passengers })}
       subtitle={steps > 1 ? t("seats.step", { step: step + 1, steps }) : undefined}
       onBack={navigation.goBack}
-      top={online || !map.data ? <LegSummary trip={trip} /> : <OfflineBanner />}
+      top={
+        <>
+          <LegSummary trip={trip} />
+          {!online && map.data && <OfflineBanner />}
+          {classes.length > 1 && (
+            <ClassPicker
+              classes={classes}
+              tripId={trip.id}
+              onChange={(other) => useSelection.setState(withLegReplaced(selection, trip.id, other))}
+            />
+          )}
+        </>
+      }
       scroll={false}
       footer={
         <ActionBar summary={summary}>

@@ -1,22 +1,25 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { Fragment, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import type { AppParams } from "@/app/navigation";
 import { QueryState } from "@/components/common/QueryState";
 import { ChangeNote } from "@/components/results/ChangeNote";
 import { ClassLine } from "@/components/results/ClassLine";
 import { LegChips } from "@/components/results/LegChips";
+import { TermsNote } from "@/components/results/TermsNote";
 import { TripFacts } from "@/components/results/TripFacts";
 import { useTripDetail } from "@/hooks/useWays";
+import { colors, radius, space } from "@/theme/tokens";
 import { legsOf, type Way } from "@/utils/ways";
 
-function LegFacts({ tripId, ...moments }: { tripId: string; startAt: string; now: number }): ReactElement {
+function LegFacts({ tripId, startAt }: { tripId: string; startAt: string }): ReactElement {
   const navigation = useNavigation<NavigationProp<AppParams>>();
   return (
     <QueryState query={useTripDetail(tripId)}>
       {(trip) => (
         <TripFacts
           trip={trip}
-          {...moments}
+          startAt={startAt}
           onOperator={() => navigation.navigate("Operator", { operatorId: trip.operatorId })}
         />
       )}
@@ -37,13 +40,22 @@ export function WayDetails({ way, now }: { way: Way; now: number }): ReactElemen
               <>
                 <LegChips legs={[leg]} />
                 <ClassLine trip={leg} passengers={1} />
+                <TermsNote trip={leg} now={now} withDeadline />
               </>
             )}
-            <LegFacts tripId={leg.id} startAt={way.first.departAt} now={now} />
-            {next && <ChangeNote arriving={leg} leaving={next} />}
+            <LegFacts tripId={leg.id} startAt={way.first.departAt} />
+            {next && (
+              <View style={styles.change}>
+                <ChangeNote arriving={leg} leaving={next} />
+              </View>
+            )}
           </Fragment>
         );
       })}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  change: { padding: space.md, borderRadius: radius.field, backgroundColor: colors.backdrop },
+});

@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 export interface Choice {
   value: string;
   title: string;
-  caption: string;
+  caption?: string;
   /** Draws the caption as good news. */
   highlighted?: boolean;
 }
@@ -57,9 +57,11 @@ export function ChoiceStrip({ label, choices, value, onChange }: Props): ReactEl
             <AppText variant="row" weight="semibold" color={chosen ? "accent" : "text"}>
               {choice.title}
             </AppText>
-            <AppText variant="caption" color={choice.highlighted ? "success" : "secondary"}>
-              {choice.caption}
-            </AppText>
+            {choice.caption ? (
+              <AppText variant="caption" color={choice.highlighted ? "success" : "secondary"}>
+                {choice.caption}
+              </AppText>
+            ) : null}
           </Touchable>
         );
       })}

@@ -13,7 +13,8 @@ export function DateTimeInput({ kind, label, value, min, max, onChange }: DateTi
         aria-label={label}
         value={value ?? ""}
         min={min}
-        max={max}
+        // Without a maximum, a browser takes years of six digits.
+        max={max ?? (kind === "date" ? "9999-12-31" : undefined)}
         style={{ width: "100%", height: "100%", padding: 0, border: 0, opacity: 0, fontSize: 16, cursor: "pointer" }}
         onClick={(event) => event.currentTarget.showPicker()}
         onFocus={() => setFocused(true)}

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: space.sm + 2,
     paddingVertical: 3,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
 });

@@ -36,7 +36,7 @@ export function Screen(props: Props): ReactElement {
         <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-back" label={t("common.back")} color="text" onPress={() => onBack()} />}
           <View style={styles.fill}>
-            <AppText role="heading" variant={onBack ? "title" : "display"} numberOfLines={2}>
+            <AppText role="heading" aria-level={1} variant={onBack ? "title" : "display"} numberOfLines={2}>
               {title}
             </AppText>
             {subtitle ? (

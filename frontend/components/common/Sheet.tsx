@@ -28,7 +28,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.fill}>
+            <AppText role="heading" aria-level={1} variant="heading" style={styles.fill}>
               {title}
             </AppText>
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { padding: space.sm, paddingLeft: space.gutter },
   content: { gap: space.lg, padding: space.gutter, paddingTop: 0 },
-  footer: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
+  footer: { gap: space.sm, padding: space.gutter, borderTopWidth: 1, borderTopColor: colors.cardBorder },
 });

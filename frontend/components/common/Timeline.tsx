@@ -76,14 +76,14 @@ export function Timeline({ stops, color, startAt }: Props): ReactElement | null 
                 <Note icon="time-outline" color="warning" text={format.clockChange(shift)} />
               </Rung>
             )}
-            {(mark !== "stop" || unfolded || stop.border) && (
+            {(mark !== "stop" || unfolded || stop.border?.where === "stop") && (
               <Rung
                 color={color}
                 mark={mark}
                 time={`${format.time(at)} ${laterDayMark(startAt ?? first.departAt, at)}`}
               >
                 <AppText variant={mark === "stop" ? "row" : "label"}>{format.name(stop.place)}</AppText>
-                {notice}
+                {stop.border?.where === "stop" && notice}
               </Rung>
             )}
             {stop === first && (
@@ -98,6 +98,7 @@ export function Timeline({ stops, color, startAt }: Props): ReactElement | null 
                 )}
               </Rung>
             )}
+            {stop.border?.where === "onward" && <Rung color={color}>{notice}</Rung>}
           </Fragment>
         );
       })}

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import type { KeyboardEvent, ReactElement } from "react";
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { colors } from "@/theme/tokens";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -9,9 +9,18 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
 
 /** Anything that can be tapped: a button unless told otherwise, which shows when it is pressed or disabled. */
 export function Touchable({ style, pressedStyle = styles.pressed, ...rest }: TouchableProps): ReactElement {
+  // In a browser Pressable takes Space only for a button, though it is the key for checkboxes and radio buttons too.
+  const onKeyDown = (event: KeyboardEvent<HTMLElement>): void => {
+    if (event.key !== " " || rest.disabled) return;
+    event.preventDefault();
+    event.currentTarget.click();
+  };
+  const ticks = Platform.OS === "web" && (rest.role === "checkbox" || rest.role === "radio");
+
   return (
     <Pressable
       role="button"
+      {...(ticks && { onKeyDown })}
       {...rest}
       style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && pressedStyle]}
     />

@@ -20,7 +20,9 @@ export function DateStrip({ days, date, onChange }: Props): ReactElement {
   const choices = (days.length > 0 ? days : [{ date, lowest: [] }]).map((day) => ({
     value: day.date,
     title: format.day(day.date),
-    caption: day.lowest.map((fare) => format.money(fare.priceMinor, fare.currency)).join(" / ") || "–",
+    caption:
+      day.lowest.map((fare) => format.money(fare.priceMinor, fare.currency)).join(" / ") ||
+      (fares.length > 0 ? "–" : undefined),
     highlighted: comparable && day.lowest[0]?.priceMinor === Math.min(...prices),
   }));
   return <ChoiceStrip label={t("results.dates")} choices={choices} value={date} onChange={onChange} />;

@@ -1,6 +1,7 @@
 import type { Trip } from "@ttb/core/schemas/trip";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { AppText } from "@/components/common/AppText";
 import { Icon, modeIcons } from "@/components/common/Icon";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
@@ -12,6 +13,7 @@ export const colorOf = (trip: Trip): string => serviceColor(trip.serviceKind ?? 
 /** Each leg as an icon and a chip in its service's colour, joined by chevrons. */
 export function LegChips({ legs }: { legs: readonly Trip[] }): ReactElement {
   const format = useFormat();
+  const only = legs.length === 1 ? legs[0] : undefined;
   return (
     <Row wrap gap="xs" style={styles.legs}>
       {legs.map((leg, index) => (
@@ -25,6 +27,11 @@ export function LegChips({ legs }: { legs: readonly Trip[] }): ReactElement {
           />
         </Row>
       ))}
+      {only?.mode === "train" && only.serviceKind ? (
+        <AppText variant="caption" color="secondary">
+          {format.operator(only)}
+        </AppText>
+      ) : null}
     </Row>
   );
 }

@@ -8,17 +8,16 @@ import { Timeline } from "@/components/common/Timeline";
 import { useFormat } from "@/i18n/useFormat";
 import { space } from "@/theme/tokens";
 import { colorOf } from "./LegChips";
-import { TermsNote } from "./TermsNote";
 
 interface Props {
   trip: TripDetail;
   /** When the whole journey starts. */
   startAt: string;
-  now: number;
+
   onOperator: () => void;
 }
 
-export function TripFacts({ trip, startAt, now, onOperator }: Props): ReactElement {
+export function TripFacts({ trip, startAt, onOperator }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { priceMinor, childPriceMinor, seniorPriceMinor, currency, boarding } = trip;
@@ -30,7 +29,7 @@ export function TripFacts({ trip, startAt, now, onOperator }: Props): ReactEleme
   return (
     <View style={styles.facts}>
       <Timeline stops={trip.stops} color={colorOf(trip)} startAt={startAt} />
-      <TermsNote trip={trip} now={now} withDeadline />
+
       {Math.min(childPriceMinor, seniorPriceMinor) < priceMinor && (
         <Note icon="people-outline" text={`${format.fareClass(trip.fareClass)}: ${concessions}`} />
       )}

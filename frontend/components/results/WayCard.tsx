@@ -10,7 +10,7 @@ import { Price } from "@/components/common/Price";
 import { PriceList } from "@/components/common/PriceList";
 import { Row } from "@/components/common/Row";
 import { Touchable } from "@/components/common/Touchable";
-import { useFormat } from "@/i18n/useFormat";
+
 import { colors, radius, size, space } from "@/theme/tokens";
 import { faresOf, hasRoom, legsOf, type Way } from "@/utils/ways";
 import { ChangeNote } from "./ChangeNote";
@@ -35,7 +35,7 @@ interface Props {
 export const WayCard = memo(function WayCard(props: Props): ReactElement {
   const { way, passengers, preferred, open, now, Details, onToggle, onChoose } = props;
   const { t } = useTranslation();
-  const format = useFormat();
+
   const legs = legsOf(way);
   const journey = way.kind === "journey";
   const byClass = !journey && way.trips.length > 1;
@@ -45,13 +45,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
     <>
       <Row spread style={styles.head}>
         <LegChips legs={legs} />
-        {byClass ? (
-          <AppText variant="caption" color="secondary" style={styles.operator}>
-            {way.first.serviceKind && format.operator(way.first)}
-          </AppText>
-        ) : (
-          <PriceList amounts={faresOf(way, passengers)} color={bookable ? "text" : "secondary"} />
-        )}
+        {!byClass && <PriceList amounts={faresOf(way, passengers)} color={bookable ? "text" : "secondary"} />}
       </Row>
       <WayTimes way={way} preferred={preferred} />
     </>
@@ -100,7 +94,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
           {journey ? (
             <Note icon="ticket-outline" text={t("results.separateTickets")} />
           ) : (
-            <TermsNote trip={way.first} now={now} />
+            <TermsNote trip={way.first} now={now} withDeadline={open} />
           )}
         </View>
         <AppText variant="caption" weight="semibold" color="accent">
@@ -122,7 +116,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   body: { gap: space.sm, padding: space.gutter, paddingBottom: space.md, opacity: 1, outlineOffset: -3 },
   head: { alignItems: "flex-start" },
-  operator: { flexShrink: 1, textAlign: "right" },
+
   fill: { flex: 1 },
   fareClass: {
     minHeight: size.control,

@@ -40,7 +40,7 @@ export function WayList({ ways, traveller, Details, onChoose }: Props): ReactEle
       renderItem={({ item }) =>
         typeof item === "string" ? (
           <AppText role="heading" aria-level={2} variant="caption" color="secondary">
-            {item}
+            {item} · {t("results.perAdult")}
           </AppText>
         ) : (
           <WayCard

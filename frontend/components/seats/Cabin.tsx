@@ -1,6 +1,6 @@
 import type { TripMode } from "@ttb/core/schemas/common";
 import type { Seat, SeatSection } from "@ttb/core/schemas/seat";
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
@@ -16,6 +16,8 @@ interface Props {
   seats: readonly Seat[];
   picks: readonly string[];
   onToggle: (code: string) => void;
+  /** Tells how far down the cabin each row lies. */
+  onRowLayout: (row: number, y: number) => void;
 }
 
 /** A table stands on the side that its seats face. */
@@ -27,7 +29,7 @@ function tableBetween(ahead: readonly Seat[] = [], behind: readonly Seat[] = [])
 }
 
 /** One deck or coach seen from above, front at the top. */
-export function Cabin({ mode, section, seats, picks, onToggle }: Props): ReactElement {
+export function Cabin({ mode, section, seats, picks, onToggle, onRowLayout }: Props): ReactElement {
   const { t } = useTranslation();
   const { cols, aisleAfter } = section;
   const rows = groupBy(seats, (seat) => seat.row).sort((a, b) => a[0].row - b[0].row);
@@ -66,7 +68,11 @@ export function Cabin({ mode, section, seats, picks, onToggle }: Props): ReactEl
     >
       <VehicleFront withDriver={mode === "bus" && section.kind !== "upper_deck"} />
       {rows.map((row, index) => (
-        <Fragment key={row[0].row}>
+        <View
+          key={row[0].row}
+          style={styles.bay}
+          onLayout={({ nativeEvent }) => onRowLayout(row[0].row, nativeEvent.layout.y)}
+        >
           {tableBetween(rows[index - 1], row) && tables}
           {acrossAisle((side) =>
             side.map((col) => {
@@ -83,7 +89,7 @@ export function Cabin({ mode, section, seats, picks, onToggle }: Props): ReactEl
               );
             }),
           )}
-        </Fragment>
+        </View>
       ))}
     </View>
   );
@@ -106,6 +112,7 @@ const styles = StyleSheet.create({
     borderColor: colors.listBorder,
     backgroundColor: colors.backdrop,
   },
+  bay: { gap: space.sm },
   row: { flexDirection: "row", justifyContent: "space-between", gap: 36 },
   side: { flexDirection: "row", gap: space.sm },
   gap: { width: SEAT_WIDTH },

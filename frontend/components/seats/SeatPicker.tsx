@@ -1,6 +1,6 @@
 import type { TripMode } from "@ttb/core/schemas/common";
 import type { Seat, SeatMap } from "@ttb/core/schemas/seat";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/common/Banner";
@@ -20,6 +20,8 @@ interface Props {
   onPickAll: (codes: string[]) => void;
 }
 
+const ROOM_ABOVE_PICKS = 80;
+
 const freeCount = (seats: readonly Seat[]): number => seats.filter((seat) => seat.state === "free").length;
 
 export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }: Props): ReactElement {
@@ -32,12 +34,16 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
   );
   const section = map.sections.find(({ id }) => id === sectionId) ?? map.sections[0];
 
+  const scroller = useRef<ScrollView>(null);
+  const rowTops = useRef(new Map<number, number>());
+
   // The deck or coach on show is the traveller's choice, so it is tried first.
   const seatTogether = (): void => {
     const here = bestGroup({ ...map, sections: section ? [section] : [] }, passengers);
     const group = here.length > 0 ? here : bestGroup(map, passengers);
     onPickAll(group.map((seat) => seat.code));
     setSectionId(group[0]?.section);
+    scroller.current?.scrollTo({ y: (rowTops.current.get(group[0]?.row ?? 0) ?? 0) - ROOM_ABOVE_PICKS });
   };
 
   const choices = map.sections.map(({ id, kind }) => {
@@ -52,10 +58,12 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
 
   return (
     <>
-      <View style={styles.controls}>
-        {section && choices.length > 1 && (
+      {section && choices.length > 1 && (
+        <View style={styles.sections}>
           <ChoiceStrip label={t("seats.sectionPicker")} choices={choices} value={section.id} onChange={setSectionId} />
-        )}
+        </View>
+      )}
+      <ScrollView ref={scroller} contentContainerStyle={styles.map}>
         {freeCount(map.seats) < passengers ? (
           <Banner tone="warning" title={t("seats.tooFew")} message={t("results.justSoldOutAdvice")} />
         ) : (
@@ -66,18 +74,25 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
             onPress={seatTogether}
           />
         )}
-      </View>
-      {section && (
-        <ScrollView key={section.id} contentContainerStyle={styles.map}>
-          <SeatLegend seats={seatsIn(section.id)} />
-          <Cabin mode={mode} section={section} seats={seatsIn(section.id)} picks={picks} onToggle={onToggle} />
-        </ScrollView>
-      )}
+        {section && (
+          <>
+            <SeatLegend seats={seatsIn(section.id)} />
+            <Cabin
+              mode={mode}
+              section={section}
+              seats={seatsIn(section.id)}
+              picks={picks}
+              onToggle={onToggle}
+              onRowLayout={(row, y) => rowTops.current.set(row, y)}
+            />
+          </>
+        )}
+      </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  sections: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   map: { gap: space.md, padding: space.gutter, paddingTop: space.xs },
 });

@@ -7,6 +7,7 @@ import {
   seatedLegs,
   startSelection,
   totalOf,
+  withLegReplaced,
   withoutTakenSeats,
   withOwnSeatsFree,
   withPicks,
@@ -55,6 +56,12 @@ describe("a selection", () => {
     const outDone = withPicks({ ...forTwo, inbound: [aTrip("back")] }, "out", ["1A", "1B"]);
     expect(firstUnfinishedStep(withPicks(outDone, "back", ["1A"]))).toBe(1);
     expect(firstUnfinishedStep(withPicks(outDone, "back", ["1A", "1B"]))).toBe(-1);
+  });
+
+  it("needs new picks for a leg whose class has changed", () => {
+    const seated = withPicks(forTwo, "out", ["1A", "1B"]);
+    const upgraded = withLegReplaced(seated, "out", aTrip("berth", { priceMinor: 6000 }));
+    expect([firstUnfinishedStep(upgraded), totalOf(upgraded)[0].priceMinor]).toEqual([0, 12000]);
   });
 
   it("never adds two currencies", () => {

@@ -74,4 +74,5 @@ export const results = {
     next: "Next day",
     newSearch: "Change search",
   },
+  perAdult: "Fares per adult",
 };

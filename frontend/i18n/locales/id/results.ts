@@ -76,4 +76,5 @@ export const results: typeof en = {
     next: "Hari berikutnya",
     newSearch: "Ubah pencarian",
   },
+  perAdult: "Tarif per dewasa",
 };

@@ -76,4 +76,5 @@ export const results: typeof en = {
     next: "Hari berikut",
     newSearch: "Tukar carian",
   },
+  perAdult: "Tambang seorang dewasa",
 };

@@ -76,4 +76,5 @@ export const results: typeof en = {
     next: "วันถัดไป",
     newSearch: "แก้ไขการค้นหา",
   },
+  perAdult: "ราคาต่อผู้ใหญ่ 1 คน",
 };

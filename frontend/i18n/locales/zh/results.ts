@@ -76,4 +76,5 @@ export const results: typeof en = {
     next: "后一天",
     newSearch: "修改搜索",
   },
+  perAdult: "票价按每位成人计",
 };
