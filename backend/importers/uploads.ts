@@ -22,7 +22,7 @@ export async function feedReader(
   const files = await filesOf(form, "feed");
   const field = form.get("profile") ?? undefined;
   const profile = typeof field === "object" ? await fileOf(field) : field;
-  return ({ places }, job) => readGtfs({ files, profile, extendUntil, demo, known: places }, job);
+  return (catalogue, job) => readGtfs({ files, profile, extendUntil, demo, catalogue }, job);
 }
 
 export async function sheetReader(form: FormData, query: ValidInput<typeof importSheet>["query"]): Promise<Reader> {

@@ -18,14 +18,14 @@ export interface Call {
 /** Roads and railways run about this much longer than the straight line between their stops. */
 const DETOUR = 1.2;
 
-/** A trip's calls in order, or undefined, with a warning, where it cannot be sold. */
+/** The calls of a trip that has times, or undefined, with a warning, where it cannot be sold. */
 export function callsOf(trip: FeedTrip, rules: Profile["feed"], findings: Findings): Call[] | undefined {
   const times = trip.stopTimes.sort((a, b) => a.sequence - b.sequence);
   const leaveOut = (reason: string, time?: StopTime): undefined => {
     const at = time ? { file: "stop_times.txt", row: time.row } : { file: "trips.txt", row: trip.row };
     findings.warn(at, `Trip ${quoted(trip.id)} ${reason}, and is left out.`);
   };
-  if (times.length === 0) return leaveOut("has no times");
+
   const untimedEnd = [times[0]!, times.at(-1)!].find((time) => time.depart === undefined);
   if (untimedEnd) return leaveOut("has no time at one end", untimedEnd);
   const repeated = times.find((time, index) => time.sequence === times[index - 1]?.sequence);

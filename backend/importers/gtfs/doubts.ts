@@ -4,10 +4,24 @@ import { entryOf } from "@/utils/entryOf";
 import { lastDateOf, sharedDate } from "../calendars";
 import { groupBy } from "../collections";
 import { listed, quoted, type Findings } from "../findings";
+import type { Profile } from "../profile/schema";
+import type { Feed } from "./feed";
 import type { Departure } from "./services";
 
 const NOTICE_DAYS = 14;
 const MOST_TWINS = 20;
+
+export function warnOfLooseEnds({ trips, stops }: Feed, { pairFares }: Profile, findings: Findings): void {
+  const bare = trips.filter(({ stopTimes }) => stopTimes.length === 0);
+  if (bare[0]) {
+    const message = `Trips with no times are left out: ${listed(bare.map(({ id }) => quoted(id)))}.`;
+    findings.warn({ file: "trips.txt", row: bare[0].row }, message);
+  }
+  const stopIds = new Set(stops.map(({ id }) => id));
+  for (const id of pairFares.flatMap(({ from, to }) => [from, to]).filter((one) => !stopIds.has(one))) {
+    findings.warn({ file: "stops.txt" }, `The profile has a fare for the stop ${quoted(id)}, which the feed lacks.`);
+  }
+}
 
 export function warnOfEndings(departures: readonly Departure[], today: string, findings: Findings): void {
   const lastDates = new Map<Calendar, string>();

@@ -1,7 +1,7 @@
 import type { TripMode } from "@ttb/core/schemas/common";
 import type { Operator } from "@ttb/core/schemas/operator";
-import { foldName } from "@/services/catalogue/foldName";
-import { digest, operatorIdOf } from "@/services/catalogue/ids";
+
+import { operatorIdOf } from "@/services/catalogue/ids";
 import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
 import type { Service } from "@/services/catalogue/timetable";
 import { entryOf } from "@/utils/entryOf";
@@ -12,8 +12,9 @@ import type { ImportJob, Reading } from "../job";
 import { FEED_LIMITS } from "../limits";
 import { matches } from "../profile/matching";
 import type { Profile } from "../profile/schema";
+import { placePrefixOf } from "../sources";
 import { callsOf } from "./calls";
-import { warnOfEndings, warnOfTwins } from "./doubts";
+import { warnOfEndings, warnOfLooseEnds, warnOfTwins } from "./doubts";
 import { modeOf, type Feed, type FeedAgency, type FeedTrip } from "./feed";
 import { FeedFares } from "./feedFares";
 import { PatternMaker, type SoldTrip } from "./patterns";
@@ -22,22 +23,23 @@ import { StopPlaces } from "./stopPlaces";
 
 export interface FeedRules {
   profile: Profile;
-  /** What tells this feed from others: the profile's id or, where the defaults stand in for a profile, its agencies. */
-  identity: "profile" | "agencies";
+  /** See sources.ts. */
+  source: string;
   known: PlaceDirectory;
   today: string;
 }
 
 export async function feedTimetable(feed: Feed, rules: FeedRules, job: ImportJob): Promise<Reading> {
-  const { profile, known, today } = rules;
+  const { profile, source, known, today } = rules;
   const { findings } = job;
-  const { source, prefix } = identityOf(feed, rules);
-  const places = new StopPlaces({ prefix, profile, known, feedZone: feed.timeZone });
+
+  const places = new StopPlaces({ prefix: placePrefixOf(source), profile, known, feedZone: feed.timeZone });
   const feedFares = new FeedFares(profile.feed.useFares ? feed.fares : [], findings);
   const patterns = new PatternMaker(profile, feed.timeZone, places, feedFares);
   const operators = new Map<string, Operator>();
   const departures: Departure[] = [];
 
+  warnOfLooseEnds(feed, profile, findings);
   await job.each("Pricing trips", feed.trips, (trip) => {
     const sold = soldTripOf(trip, profile, findings);
     if (!sold) return;
@@ -82,24 +84,12 @@ export async function feedTimetable(feed: Feed, rules: FeedRules, job: ImportJob
   };
 }
 
-function identityOf(feed: Feed, { profile, identity }: FeedRules): { source: string; prefix: string } {
-  if (identity === "profile") return { source: `profile:${profile.id}`, prefix: profile.id };
-  const agencies = digest(
-    feed.agencies
-      .map(({ name }) => foldName(name))
-      .sort()
-      .join(),
-    8,
-  );
-  return { source: `gtfs:${agencies}`, prefix: `gtfs.${agencies}` };
-}
-
 function soldTripOf(trip: FeedTrip, profile: Profile, findings: Findings): SoldTrip | undefined {
   const { route, calendar } = trip;
   const isExcluded = (calls?: SoldTrip["calls"]): boolean =>
     profile.feed.notSold.some((match) => matches(match, trip, calls));
   // Asked before and after reading the times, so that a route that is not sold raises no warnings.
-  if (isExcluded() || lastDateOf(calendar) === "") return undefined;
+  if (trip.stopTimes.length === 0 || isExcluded() || lastDateOf(calendar) === "") return undefined;
   const calls = callsOf(trip, profile.feed, findings);
   if (!calls || isExcluded(calls)) return undefined;
   const mode = modeOf(route);

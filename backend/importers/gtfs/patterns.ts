@@ -43,7 +43,8 @@ export class PatternMaker {
     const start = calls[0]!.depart;
     const notes = this.profile.notes.filter(({ match }) => matches(match, trip, calls));
     const path = calls.map(({ stop, boards, alights, km }) => [stop.id, boards, alights, km.toFixed(2)].join());
-    const fareKey = [trip.route.id, kinds.indexOf(kind), ...path].join("\n");
+    const pricedRoute = this.feedFares.covers(trip.route) ? trip.route.id : "";
+    const fareKey = [pricedRoute, mode, kinds.indexOf(kind), ...path].join("\n");
     const times = calls.map(({ arrive, depart }, index) => ({
       arrive: index === 0 ? 0 : arrive - start,
       depart: (index === calls.length - 1 ? arrive : depart) - start,

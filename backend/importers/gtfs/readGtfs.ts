@@ -1,9 +1,10 @@
-import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
+import type { Snapshot } from "@/services/catalogue/snapshot";
 import { todayIn } from "@/services/catalogue/zones";
 import { BUILT_IN_PROFILES, builtInProfile } from "../builtInProfiles";
 import { quoted, Refusal } from "../findings";
 import type { ImportJob, Reading, UploadedFile } from "../job";
 import { readProfile } from "../profile/readProfile";
+import { agenciesSourceOf, profileSourceOf } from "../sources";
 import { feedTimetable } from "./feedTimetable";
 import { extendCalendars } from "./readCalendars";
 import { readFeed } from "./readFeed";
@@ -16,12 +17,12 @@ export interface GtfsInput {
   extendUntil?: string;
   /** Only the demo sells on indicative seats and fares. */
   demo: boolean;
-  known: PlaceDirectory;
+  catalogue: Snapshot;
 }
 
 /** Gives undefined where the job's findings have errors. */
 export async function readGtfs(input: GtfsInput, job: ImportJob): Promise<Reading | undefined> {
-  const { profile: named = "basic", extendUntil, demo, known } = input;
+  const { profile: named = "basic", extendUntil, demo, catalogue } = input;
   const file = typeof named === "string" ? await builtInProfile(named) : named;
   if (!file) {
     const message = `There is no built-in profile ${quoted(String(named))}, only ${BUILT_IN_PROFILES.join(" and ")}.`;
@@ -40,10 +41,10 @@ export async function readGtfs(input: GtfsInput, job: ImportJob): Promise<Readin
   if (!profile || job.findings.failed) return undefined;
 
   if (extendUntil) extendCalendars(feed.trips, extendUntil);
-  // Feeds that share the defaults must not replace one another.
-  const identity = named === "basic" ? "agencies" : "profile";
-  if (identity === "agencies") {
+  const isPlain = named === "basic";
+  if (isPlain) {
     job.findings.warn({ file: file.name }, "With no profile, seats are indicative, as are fares that the feed lacks.");
   }
-  return feedTimetable(feed, { profile, identity, known, today: todayIn(feed.timeZone) }, job);
+  const source = isPlain ? agenciesSourceOf(feed.agencies, catalogue.network) : profileSourceOf(profile);
+  return feedTimetable(feed, { profile, source, known: catalogue.places, today: todayIn(feed.timeZone) }, job);
 }

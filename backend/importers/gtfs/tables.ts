@@ -71,7 +71,8 @@ export class FeedTables {
     for (const upload of uploads) {
       if (isZip(upload)) await readZip(upload, { isWanted: isFeedFile, mostBytes: FEED_LIMITS.unpackedBytes }, keep);
       else if (isFeedFile(upload.name)) keep(upload);
-      else throw new Refusal({ file: upload.name }, "This is not a GTFS feed. Give a zip, or a folder of .txt files.");
+      else if (uploads.length === 1)
+        throw new Refusal({ file: upload.name }, "This is not a GTFS feed. Give a zip, or a folder of .txt files.");
     }
     const missing = REQUIRED_TABLES.filter((file) => !files.has(file));
     if (!files.has("calendar.txt") && !files.has("calendar_dates.txt")) missing.push("calendar.txt");

@@ -7,7 +7,7 @@ export type Parser<T> = (text: string) => T;
 
 export function name(text: string): string {
   if (text.length > MOST_NAME_LENGTH) throw new BadValue(`It is longer than ${MOST_NAME_LENGTH} characters.`);
-  return text.replace(/[\s\p{Cc}]+/gu, " ");
+  return text.normalize("NFC").replace(/[\s\p{Cc}]+/gu, " ");
 }
 
 export function seconds(text: string): number {

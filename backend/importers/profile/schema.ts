@@ -68,7 +68,8 @@ const stationSchema = z.strictObject({
 });
 
 export const profileSchema = z.strictObject({
-  id: z.string().regex(/^[a-z][a-z0-9]{0,19}$/, "Up to 20 small letters and digits"),
+  // It starts the ids of its places, as a two-letter country starts those of the built-in ones.
+  id: z.string().regex(/^[a-z][a-z0-9]{2,19}$/, "3 to 20 small letters and digits"),
   indicative: z.boolean(),
   operator: z.strictObject({ name: text, names: namesSchema.default({}), contact: text.optional() }).optional(),
   terms: z.strictObject({

@@ -18,6 +18,7 @@ const FARE_RANGE: Record<Currency, [least: number, most: number]> = {
   IDR: [1000, 20_000_000],
 };
 
+const SCIENTIFIC = /^\d(\.\d+)?e[+-]\d\d$/i;
 const AMOUNT = /^([^\d.,-]*)\.?(\d[\d.,']*?)(?:[.,]-)?([^\d.,-]*)$/;
 const GROUPED = /^(\d{1,3}([.,'])\d{3}(?:\2\d{3})*|\d+)(?:(?!\2)[.,](\d\d?))?$/;
 const PLAIN = /^(\d+)()(?:[.,](\d\d?))?$/;
@@ -40,7 +41,8 @@ export interface AmountRules {
 
 /** In hundredths. */
 export function readAmount(cell: Cell, { currency, decimalComma, mayBeFree }: AmountRules): number {
-  const amount = typeof cell === "number" ? cell : amountIn(cell, currency, decimalComma);
+  const amount =
+    typeof cell === "number" || SCIENTIFIC.test(cell) ? Number(cell) : amountIn(cell, currency, decimalComma);
   const minor = Math.round(amount * 100);
   if (minor === 0 && mayBeFree) return 0;
   const [least, most] = FARE_RANGE[currency];

@@ -67,6 +67,8 @@ export function orderShownBy(cell: Cell): DateOrder | undefined {
 export function readDate(cell: Cell, order: DateOrder | undefined): string {
   const readings = readingsOf(cell);
   const { dmy, mdy } = readings;
+  if (/^\d{5}$/.test(String(cell)))
+    throw new BadValue(`${cell} is a spreadsheet's day number. Format the cell as a date.`);
   if (!dmy && !mdy) throw new BadValue(`${quoted(cell)} is not a date. Write it like 2027-01-06 or 6 Jan 2027.`);
   const date = order ? readings[order] : dmy === mdy && dmy;
   if (date) return date;

@@ -22,6 +22,7 @@ export interface Grid {
 }
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const JOURNEY_COLUMNS = ["from", "to", "departs", "arrives"] as const;
 const HEADER_WITHIN_ROWS = 50;
 const OLD_EXCEL = Buffer.from("d0cf11e0", "hex");
 
@@ -80,8 +81,9 @@ class RowCollector {
     }
     if (this.header?.tab !== tab || !this.header.columns) return;
     const { file, width, columns } = this.header;
-    if (filled.length === 1) {
-      this.findings.warn({ file, row }, `${quoted(filled[0]!)} stands alone on its row, and is taken for a note.`);
+    if (filled.length === 1 || JOURNEY_COLUMNS.every((column) => (cells[columns.get(column)!] ?? "") === "")) {
+      const message = `The row with ${quoted(filled[0]!)} names no journey, and is taken for a note or a total.`;
+      this.findings.warn({ file, row }, message);
     } else if (cells.slice(width).some((cell) => cell !== "")) {
       this.findings.error({ file, row }, "It has more cells than the header. Put quotes round a value with a comma.");
     } else if (this.rows.push({ file, row, cells, columns }) > SHEET_LIMITS.rows) {

@@ -9,6 +9,7 @@ import { todayIn } from "@/services/catalogue/zones";
 import { entryOf } from "@/utils/entryOf";
 import { quoted, type Findings, type Position } from "../findings";
 import type { ImportJob, Reading, UploadedFile } from "../job";
+import { SHEET_SOURCE } from "../sources";
 import { readGrid } from "./grid";
 import { operatorOf } from "./operators";
 import { numberKeyOf, readRows, type SheetRow } from "./readRows";
@@ -47,11 +48,13 @@ export async function readSheet(input: SheetInput, job: ImportJob): Promise<Read
 
   const operators: Operator[] = [];
   await job.each("Listing operators", [...operatorRows], ([id, rows]) => {
-    operators.push(operatorOf(id, rows.flat(), catalogue, findings));
+    const isShared = catalogue.network.byOperator.get(id)?.some(({ source }) => source !== SHEET_SOURCE);
+    // An operator that came from elsewhere keeps the terms and contact that it came with.
+    if (input.replaceOperator || !isShared) operators.push(operatorOf(id, rows.flat(), catalogue, findings));
   });
   const replaces = input.replaceOperator ? "operators" : "named";
   return {
-    timetable: { source: "sheet", replaces, places: [...places.created.values()], operators, services },
+    timetable: { source: SHEET_SOURCE, replaces, places: [...places.created.values()], operators, services },
     stops: places.stops,
     origins,
   };

@@ -1,0 +1,83 @@
+import JSZip from "jszip";
+import { expect, it } from "vitest";
+import { describeOn } from "@/__tests__/support/server";
+import { SHEET_LIMITS } from "../limits";
+import { csvOf, SAMPLE, workbookOf } from "./sampleSheet";
+import { importSheetFile } from "./support";
+
+const withRow = (index, changes) => SAMPLE.with(index, { ...SAMPLE[index], ...changes });
+const NEW_STOP = { to: "Dataran Baru", to_city: "Ipoh" };
+
+const FAULTS = [
+  ["a misspelt place", { to: "Sungai Nibung" }, "to", "Did you mean Sungai Nibong"],
+  ["a time that does not exist", { departs: "11:75" }, "departs", "not a time"],
+  ["a time with one decimal", { departs: "11.3" }, "departs", "not a time"],
+  ["a date that does not exist", { valid_to: "2031-02-29" }, "valid_to", "not a date"],
+  ["dates in the wrong order", { valid_to: "2024-01-01" }, "valid_to", "before valid_from"],
+  ["weekends, which differ by state", { days: "weekends" }, "days", "Fri Sat Sun"],
+  ["a fare in another currency", { fare: "S$21" }, "fare", "currency column says MYR"],
+  ["ringgit that could be thousands", { fare: "1.200" }, "fare", "thousands or decimals"],
+  ["rupiah that lost its zeros", { fare: "450", currency: "IDR" }, "fare", "Check the amount"],
+  ["a negative fare", { fare: "-21" }, "fare", "not an amount"],
+  ["a currency that is not ours", { currency: "USD" }, "currency", "MYR, SGD, THB, IDR"],
+  ["an empty cell", { class: "" }, "class", "empty"],
+  ["a child's fare above the adult's", { child_fare: "30" }, "child_fare", "swapped"],
+  ["the same stop twice", { to: "Terminal Amanjaya" }, "to", "both"],
+  ["another seat count on one vehicle", { seats: "27" }, "seats", "row 2"],
+  ["another arrival at one stop", { arrives: "13:45" }, "arrives", "13:30"],
+  ["other days on one vehicle", { days: "Mon-Fri" }, "days", "row 2"],
+  ["a second fare for one pair", { ...SAMPLE[0], fare: "9" }, "fare", "row 2"],
+  ["a return under the same number", { to: "Terminal Bersepadu Selatan" }, "service", "return trip"],
+  ["a new stop with no longitude", { ...NEW_STOP, to_lat: "4.6" }, "to_lng", "To define"],
+  ["a new stop far from its city", { ...NEW_STOP, to_lat: "1.6", to_lng: "103.6" }, "to_city", "km from Ipoh"],
+  ["a known stop in another city", { to_city: "Melaka" }, "to", "is not in"],
+];
+
+describeOn("embedded", "a faulty sheet", (server) => {
+  const errorsOf = async (content, options) => (await importSheetFile(server, content, options)).errors;
+  const saying = (text) => ({ message: expect.stringContaining(text) });
+
+  it.each(FAULTS)("is refused for %s, at its row and column", async (_, changes, column, advice) => {
+    expect(await errorsOf(csvOf(withRow(2, changes)))).toEqual([
+      { file: "sheet.csv", row: 4, column, ...saying(advice) },
+    ]);
+  });
+
+  it("gets all its errors at once, counted from the first line, and imports nothing", async () => {
+    const rows = withRow(2, { seats: "27" }).with(3, { ...SAMPLE[3], days: "Frii", fare: "free" });
+    const places = (errors) => errors.map(({ row, column }) => `${row} ${column}`);
+    expect(places(await errorsOf(`Timetable\n\n${csvOf(rows)}`))).toEqual(["6 seats", "7 days", "7 fare"]);
+    expect(places(await errorsOf(await workbookOf({ Buses: rows })))).toEqual(["6 seats", "7 days", "7 fare"]);
+    expect(server.context.catalogue.current.network.services.size).toBe(0);
+  });
+
+  it("is refused for a misspelt optional column, which would otherwise be lost", async () => {
+    const errors = await errorsOf(csvOf(SAMPLE).replace("cancel_policy", "cancel_polcy"));
+    expect(errors).toMatchObject([{ row: 1, column: "cancel_policy" }]);
+  });
+
+  it("is refused for a decimal comma that splits a cell, and for an open quote", async () => {
+    expect(await errorsOf(csvOf(SAMPLE).replace("24.50", "24,50"))).toMatchObject([
+      { row: 2, ...saying("more cells") },
+    ]);
+    expect(await errorsOf(csvOf(SAMPLE).replace("38.00", '"38'))).toMatchObject([{ row: 3, ...saying("quotation") }]);
+  });
+
+  it("is told what to save where it is no sheet at all", async () => {
+    expect(await errorsOf(Buffer.from("d0cf11e0a1b11ae1", "hex"))).toMatchObject([saying(".xlsx")]);
+    const zip = await new JSZip().file("a.txt", "a").generateAsync({ type: "nodebuffer" });
+    expect(await errorsOf(zip)).toMatchObject([saying("Excel workbook")]);
+    expect(await errorsOf("")).toMatchObject([saying("no header")]);
+  });
+
+  it("is refused past the limits on size, unpacked size and rows", async () => {
+    expect(await errorsOf(Buffer.alloc(SHEET_LIMITS.bytes + 1, "a"))).toMatchObject([saying("limit of 30 MB")]);
+    const workbook = await workbookOf({ Buses: SAMPLE });
+    // The size that the first entry declares, in the zip's directory.
+    workbook.writeUInt32LE(SHEET_LIMITS.unpackedBytes + 1, workbook.indexOf("PK\x01\x02") + 24);
+    expect(await errorsOf(workbook)).toMatchObject([saying("Unpacked")]);
+    const [header] = csvOf(SAMPLE).split("\n");
+    const long = header + "\n,,,,,,,,,,a,b".repeat(SHEET_LIMITS.rows + 1);
+    expect(await errorsOf(long)).toMatchObject([saying("limit of 200000 rows")]);
+  });
+});
