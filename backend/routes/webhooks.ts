@@ -1,26 +1,7 @@
-import { endpoint } from "@ttb/core/api/endpoint";
 import type { Context } from "@/context";
 import { route, type Route } from "@/middleware/route";
-import { Problem } from "@/problem";
-import { gatewayEventSchema, WEBHOOK_PATH } from "@/providers/gateway/contract";
-import { applyRefund } from "@/services/payments/refunds";
-import { applyCharge } from "@/services/payments/settle";
-
-const receiveWebhook = endpoint({
-  method: "post",
-  path: WEBHOOK_PATH,
-  summary: "The gateway's signed news of a charge or a refund",
-  access: "gateway",
-  status: 204,
-  body: gatewayEventSchema,
-});
+import { receiveWebhook, webhookEndpoint } from "@/services/payments/webhooks";
 
 export function webhookRoutes(context: Context): Route[] {
-  return [
-    route(receiveWebhook, ({ caller, raw }) => {
-      const event = context.gateway.readWebhook(raw, caller.headers);
-      if (!event) throw new Problem("invalid_signature", "The webhook is not signed, recent and well formed.");
-      return event.type === "charge.updated" ? applyCharge(context, event.data) : applyRefund(context, event.data);
-    }),
-  ];
+  return [route(webhookEndpoint, ({ caller, raw }) => receiveWebhook(context, raw, caller.headers))];
 }

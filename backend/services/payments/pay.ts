@@ -44,7 +44,11 @@ export async function pay(
   const { userId } = customer;
   const key = requestKeyOf(customer.idempotencyKey, `pay ${userId}`, [bookingId, request]);
   const paymentId = key?.id ?? newId();
-  const promotion = await findPromotion(context, customer, request.promoCode);
+  const promotion = await findPromotion(context, customer, request.promoCode).catch(async (error: unknown) => {
+    // A repeated request gets its answer even if the code has been withdrawn since.
+    if (await openHold(db, ["payment", paymentId])) return null;
+    throw error;
+  });
 
   const { booking, due } = await inTransaction(db, async (transaction) => {
     const hold = requireOwn(await openHold(transaction, ["booking", bookingId], "hold"), customer);

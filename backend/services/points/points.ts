@@ -2,8 +2,15 @@ import { CURRENCIES, type Currency } from "@ttb/core/schemas/common";
 import type { Points } from "@ttb/core/schemas/loyalty";
 import type { Context } from "@/context";
 import type { BookingRecord } from "@/db/booking/records";
-import { lockWallet, openWallet, postEntries, selectEntries, selectSpendable } from "@/db/booking/wallets";
-import type { NewEntry, Wallet } from "@/db/booking/wallets";
+import {
+  lockWallet,
+  openWallet,
+  postEntries,
+  selectEntries,
+  selectSpendable,
+  type NewEntry,
+  type Wallet,
+} from "@/db/booking/wallets";
 import type { Db } from "@/db/database";
 import type { Transaction } from "@/db/transaction";
 

@@ -1,8 +1,7 @@
 import type { Promotion } from "@ttb/core/schemas/loyalty";
 import type { Context } from "@/context";
 import { countUses, countUsesBy, deletePromotion, selectActivePromotions } from "@/db/booking/promotions";
-import { selectPromotion, selectPromotionsWithUses, upsertPromotion } from "@/db/booking/promotions";
-import type { PromotionRow } from "@/db/booking/promotions";
+import { selectPromotion, selectPromotionsWithUses, upsertPromotion, type PromotionRow } from "@/db/booking/promotions";
 import type { Db } from "@/db/database";
 import type { Transaction } from "@/db/transaction";
 import { Problem } from "@/problem";

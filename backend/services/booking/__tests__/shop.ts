@@ -2,14 +2,18 @@ import { randomUUID } from "node:crypto";
 import { runAudit, savePromotion } from "@ttb/core/api/backOffice";
 import { cancelBooking, createHold, getBooking, getPoints, payBooking } from "@ttb/core/api/booking";
 import { getSeats, searchTrips } from "@ttb/core/api/catalogue";
+import { loadCars, searchCars } from "@ttb/core/api/rentals";
+import { createPartner } from "@ttb/core/api/system";
 import { shiftDate } from "@ttb/core/rules/time";
 import type { HoldItem, NewHold } from "@ttb/core/schemas/booking";
 import type { Currency } from "@ttb/core/schemas/common";
 import type { Trip } from "@ttb/core/schemas/trip";
+import { Webhook } from "standardwebhooks";
 import { afterEach, expect } from "vitest";
 import type { ApiClient } from "@/__tests__/support/client";
 import type { TestServer } from "@/__tests__/support/server";
 import { bookingJobs } from "@/jobs/booking";
+import { WEBHOOK_PATH } from "@/providers/gateway/contract";
 import { testService, testTimetable, ZONE, type ServiceOptions } from "@/services/catalogue/__tests__/buildTimetable";
 import { applyTimetable } from "@/services/catalogue/applyTimetable";
 import type { CataloguePlace } from "@/services/catalogue/timetable";
@@ -164,6 +168,39 @@ export function openShop(server: TestServer) {
       await sql("UPDATE payments SET check_at = now() WHERE status = 'pending'");
       await sql("UPDATE refunds SET check_at = now() WHERE status <> 'succeeded'");
       for (const job of bookingJobs) await job.run(server.context);
+    },
+
+    /** Posts a webhook as the gateway would, or signed with another secret. */
+    async webhook(data: object, secret = server.context.settings.gateway.webhookSecret, url = server.url) {
+      const [id, now, body] = [randomUUID(), new Date(), JSON.stringify({ type: "charge.updated", data })];
+      const headers = {
+        "webhook-id": id,
+        "webhook-timestamp": String(Math.floor(now.getTime() / 1000)),
+        "webhook-signature": new Webhook(secret).sign(id, now, body),
+      };
+      return (await fetch(url + WEBHOOK_PATH, { method: "POST", headers, body })).status;
+    },
+
+    /** The gateway's record of a hold's latest charge. */
+    async charge(holdId: string) {
+      const [{ id }] = await sql("SELECT id FROM payments WHERE hold_id = $1 ORDER BY created_at DESC", [holdId]);
+      return JSON.parse(await atGateway(`/charges/${id}`));
+    },
+
+    async partner() {
+      return server.api.as((await server.api.call(createPartner, { body: { name: "Test Reseller" } })).key);
+    },
+
+    /** Rents a fleet of cars out at Rp800.000 a day, and gives its offer for that many days. */
+    async car(fleetSize: number, days: number) {
+      const company = { name: `Cars ${randomUUID()}`, cancelPolicy: "partial" as const, cancelCutoffHours: 24 };
+      const model = { code: "A", make: "Toyota", model: "Avanza", seats: 7, transmission: "auto" as const, fleetSize };
+      const terms = { pickupPlaceId: "id-denpasar", pricePerDayMinor: 80_000_000, currency: "IDR" as const };
+      await server.api.call(loadCars, { body: { company, cars: [{ ...model, ...terms }] } });
+      const period = { pickupAt: `${TRAVEL_DATE}T10:00`, returnAt: `${shiftDate(TRAVEL_DATE, days)}T10:00` };
+      const { cars } = await server.api.call(searchCars, { query: { city: "id-denpasar", driverAge: 30, ...period } });
+      const { id } = cars.find((car) => car.operatorName === company.name)!;
+      return { itemType: "car" as const, itemId: id, quantity: 1 };
     },
 
     setFaults: (faults: object) => atGateway("/faults", "PUT", faults),
