@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { readdir, readFile, stat } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { BUILT_IN_PROFILES } from "@/importers/builtInProfiles";
@@ -16,6 +17,10 @@ export async function sheetForm(path: string): Promise<FormData> {
 export async function feedForm(feed: string, profile: string | undefined): Promise<FormData> {
   const form = new FormData();
   if (profile !== undefined) {
+    if (!BUILT_IN_PROFILES.includes(profile) && !existsSync(profile)) {
+      const message = `There is no such file. The built-in profiles are ${BUILT_IN_PROFILES.join(" and ")}.`;
+      throw new Refusal({ file: profile }, message);
+    }
     form.append("profile", BUILT_IN_PROFILES.includes(profile) ? profile : await fileAt(profile, PROFILE_BYTES));
   }
   for (const file of await feedFiles(feed)) form.append("feed", file);

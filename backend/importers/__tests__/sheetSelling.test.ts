@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { createHold } from "@ttb/core/api/booking";
+import { createHold, getBooking } from "@ttb/core/api/booking";
 import { getPlace, getSeats, getTrip } from "@ttb/core/api/catalogue";
 import { shiftDate } from "@ttb/core/rules/time";
 import { expect, it } from "vitest";
-import { describeOnBoth } from "@/__tests__/support/server";
+import { scratchFolder } from "@/__tests__/support/databases";
+import { addBus, buyTicket, writeSheet } from "@/__tests__/support/sale";
+import { describeOn, describeOnBoth } from "@/__tests__/support/server";
 import { csvOf, SAMPLE } from "./sampleSheet";
 import { clock, FEEDS_DIR, importFeed, importSheetFile, inDays, next, smallFeed, tripsBetween } from "./support";
 
@@ -150,5 +152,19 @@ describeOnBoth("selling from a sheet", (server) => {
     expect(await tripsOf("Selat Biru Ekspres", "sg-singapore", TBS, next("friday"))).toMatchObject([
       { serviceNumber: "SB205", durationMinutes: 360, priceMinor: 3500, currency: "SGD", crossesBorder: true },
     ]);
+  });
+});
+
+describeOn("embedded", "correcting a sheet", (server) => {
+  it("names the booking that a retiming touches, on a dry run too, and moves it", async () => {
+    await addBus(server.api);
+    const buyer = await server.api.signIn();
+    const { id, reference } = await buyTicket(buyer);
+    const later = readFileSync(writeSheet(scratchFolder()), "utf8").replace("08:00", "08:20");
+    const startOf = async () => clock((await buyer.call(getBooking, { params: { id } })).startAt);
+    expect((await importSheetFile(server, later, { dryRun: true })).affectedBookings).toEqual([reference]);
+    expect(await startOf()).toBe("08:00+08:00");
+    expect((await importSheetFile(server, later)).affectedBookings).toEqual([reference]);
+    expect(await startOf()).toBe("08:20+08:00");
   });
 });

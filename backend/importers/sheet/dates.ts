@@ -85,7 +85,7 @@ export function readDate(cell: Cell, order: DateOrder | undefined): string {
 export function splitDates(cell: Cell): string[] {
   return String(cell)
     .replace(MIDNIGHT, "")
-    .split(/[;|]|,(?! ?\d{4}(?:$|[,;| ]))|(?<=\d{4}|[-/.]\d\d?) (?=\d)/)
+    .split(/[;|、]|,(?! ?\d{4}(?:$|[,;| ]))|(?<=\d{4}|[-/.]\d\d?) (?=\d)/)
     .map((date) => date.trim())
     .filter(Boolean);
 }
@@ -94,10 +94,11 @@ export function splitDates(cell: Cell): string[] {
 export function readDays(cell: Cell): number {
   const text = String(cell);
   if (DAILY.has(foldName(text))) return EVERY_DAY;
-  const parts = text.replace(/ ?- ?| to /gi, "-").split(/(?: and |[ ,;/&+|、])+/i);
+  const parts = text.replace(/ ?- ?| to |ถึง|至/gi, "-").split(/(?: and |[ ,;/&+|、])+/i);
   let days = 0;
   for (const part of parts.filter(Boolean)) {
-    const ends = part.split("-").map((name) => WEEKDAYS.get(foldName(name)));
+    // Thai writes its days with or without the word for "day".
+    const ends = part.split("-").map((name) => WEEKDAYS.get(foldName(name)) ?? WEEKDAYS.get(foldName(`วัน${name}`)));
     if (ends.length > 2 || ends.includes(undefined)) {
       days = 0;
       break;

@@ -1,0 +1,41 @@
+import { describe, expect, it } from "vitest";
+import { readAmount } from "../sheet/amounts";
+import { readDate, readDays, splitDates } from "../sheet/dates";
+import { readTime } from "../sheet/times";
+
+describe("a sheet's cell", () => {
+  it.each([
+    "2027-01-06,2027-02-13",
+    "2027-01-06 2027-02-13",
+    "6 Jan 2027, 13 Feb 2027",
+    "6 Jan 2027 13 Feb 2027",
+    "Jan 6, 2027, Feb 13, 2027",
+    "6/1/27; 13/2/27",
+    "2027年1月6日、2027年2月13日",
+  ])("%s is two dates", (cell) => {
+    expect(splitDates(cell).map((date) => readDate(date, "dmy"))).toEqual(["2027-01-06", "2027-02-13"]);
+  });
+
+  it.each(["Fri-Mon", "Mon, Fri, Sat & Sun", "Jumat-Senin", "Jum Sab Ahd Isn", "ศุกร์-จันทร์", "周五至周一"])(
+    "%s is Friday to Monday",
+    (cell) => expect(readDays(cell)).toBe(0b1110001),
+  );
+
+  it.each([
+    ["12:15 AM", { minutes: 15 }],
+    ["12 pm", { minutes: 720 }],
+    ["08.30 น.", { minutes: 510 }],
+    ["24:00", { minutes: 0, day: 1 }],
+    ["5:30 AM (+2)", { minutes: 330, day: 2 }],
+  ])("%s is a time", (cell, time) => expect(readTime(cell)).toEqual(time));
+
+  it.each(["8", "13:00 PM", 0.3, 8.125])("%s is not surely a time", (cell) => {
+    expect(() => readTime(cell)).toThrow("not a time");
+  });
+
+  it("takes 1,200 baht for thousands, unless the comma is the sheet's decimal mark", () => {
+    expect(readAmount("฿1,200", { currency: "THB", decimalComma: false })).toBe(120_000);
+    expect(() => readAmount("1,200", { currency: "THB", decimalComma: true })).toThrow("thousands or decimals");
+    expect(readAmount("1.250.000", { currency: "IDR", decimalComma: false })).toBe(125_000_000);
+  });
+});
