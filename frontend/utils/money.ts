@@ -8,11 +8,18 @@ export interface Money {
 
 export const CURRENCY_SYMBOLS: Record<Currency, string> = { MYR: "RM", SGD: "S$", THB: "฿", IDR: "Rp" };
 
+// Making a formatter costs far more than using one.
+const formatters: Record<string, Intl.NumberFormat> = {};
+
 export function formatNumber(value: number, language: Language, decimals = 0): string {
-  return value.toLocaleString(language === "id" ? "id-ID" : "en-US", {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
+  const formatter = (formatters[`${language} ${decimals}`] ??= new Intl.NumberFormat(
+    language === "id" ? "id-ID" : "en-US",
+    {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    },
+  ));
+  return formatter.format(value);
 }
 
 export function formatMoney(minor: number, currency: Currency, language: Language): string {

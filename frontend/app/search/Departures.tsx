@@ -70,7 +70,7 @@ export function Departures({ navigation, route }: ScreenProps<"Departures">): Re
   const top = (
     <>
       <DateStrip days={days} date={query.date} onChange={setDate} />
-      {ways?.length !== 0 && (
+      {(ways ? ways.length > 0 : !found.error) && (
         <SortBar
           order={order}
           filterCount={filterCount(filters)}

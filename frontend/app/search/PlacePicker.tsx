@@ -24,7 +24,8 @@ export function PlacePicker({ navigation, route }: ScreenProps<"PlacePicker">): 
   const [text, setText] = useState("");
   const typed = text.trim();
   const origin = field === "to" ? places[mode]?.from : undefined;
-  const matches = usePlaceMatches(typed, mode, origin?.id);
+  // The server leaves the origin out of its answer, and a typed name has to be found all the same.
+  const matches = usePlaceMatches(typed, mode, typed ? undefined : origin?.id);
   // Fixed on opening, so that the list does not jump as the screen slides away.
   const [recent] = useState(() => (recents.places[mode] ?? []).filter((place) => place.id !== origin?.id));
 

@@ -19,6 +19,8 @@ import { useClassesOf } from "@/hooks/useWays";
 import { useSelection } from "@/stores/selection";
 import { firstUnfinishedStep, isConnection, seatedLegs, totalOf, withLegReplaced } from "@/utils/selection";
 
+const MOST_SEATS_LISTED = 4;
+
 type Props = ScreenProps<"SeatSelection">;
 
 function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactElement {
@@ -53,7 +55,7 @@ function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactEle
     <>
       <PriceList amounts={totalOf(selection)} align="flex-start" />
       <AppText variant="caption" color="secondary" aria-live="polite">
-        {picks.length === passengers
+        {picks.length === passengers && passengers <= MOST_SEATS_LISTED
           ? picks.join(", ")
           : t("seats.picked", { picked: picks.length, count: passengers })}
       </AppText>

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { AppParams } from "@/app/navigation";
 import { QueryState } from "@/components/common/QueryState";
+import { Row } from "@/components/common/Row";
 import { ChangeNote } from "@/components/results/ChangeNote";
 import { ClassLine } from "@/components/results/ClassLine";
 import { LegChips } from "@/components/results/LegChips";
@@ -38,7 +39,9 @@ export function WayDetails({ way, now }: { way: Way; now: number }): ReactElemen
           <Fragment key={leg.id}>
             {way.kind === "journey" && (
               <>
-                <LegChips legs={[leg]} />
+                <Row>
+                  <LegChips legs={[leg]} />
+                </Row>
                 <ClassLine trip={leg} passengers={1} />
                 <TermsNote trip={leg} now={now} withDeadline />
               </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, Text, type TextProps } from "react-native";
+import { useLanguage } from "@/i18n/useLanguage";
 import { fontFamily } from "@/theme/fonts";
 import { colors, type ColorName } from "@/theme/tokens";
 import { typography, type FontWeight, type TextVariant } from "@/theme/typography";
@@ -14,8 +14,8 @@ export interface AppTextProps extends TextProps {
 
 /** The face and size of a text variant in the current language, for text that AppText cannot draw. */
 export function useFont(variant: TextVariant, weight?: FontWeight): { fontFamily: string; fontSize: number } {
-  const { i18n } = useTranslation();
-  const family = fontFamily(i18n.language, weight ?? typography[variant].weight);
+  const language = useLanguage();
+  const family = fontFamily(language, weight ?? typography[variant].weight);
   return {
     // A browser's own fallback for missing glyphs is a serif face.
     fontFamily: Platform.OS === "web" ? `${family}, system-ui, sans-serif` : family,

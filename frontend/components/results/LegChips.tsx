@@ -37,6 +37,6 @@ export function LegChips({ legs }: { legs: readonly Trip[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legs: { flexShrink: 1 },
+  legs: { flexGrow: 1, flexShrink: 1, maxWidth: "100%", width: 120 },
   leg: { maxWidth: "100%" },
 });

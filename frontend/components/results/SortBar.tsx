@@ -22,7 +22,7 @@ export function SortBar({ order, filterCount, onSort, onOpenFilters }: Props): R
   const options = SORT_ORDERS.map((value) => ({ value, label: t(`results.sorts.${value}`) }));
   const filtered = filterCount > 0;
   return (
-    <Row>
+    <Row wrap>
       <Segments label={t("results.sortBy")} options={options} value={order} style={styles.sort} onChange={onSort} />
       <Touchable
         aria-label={t("results.filters.title") + (filtered ? `: ${filterCount}` : "")}
@@ -41,10 +41,11 @@ export function SortBar({ order, filterCount, onSort, onOpenFilters }: Props): R
 }
 
 const styles = StyleSheet.create({
-  sort: { flex: 1 },
+  sort: { flexGrow: 1, flexShrink: 1, width: 200 },
   filters: {
     alignSelf: "stretch",
     minWidth: size.control,
+    minHeight: size.touch,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -43,7 +43,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
 
   const summary = (
     <>
-      <Row spread style={styles.head}>
+      <Row spread wrap style={styles.head}>
         <LegChips legs={legs} />
         {!byClass && <PriceList amounts={faresOf(way, passengers)} color={bookable ? "text" : "secondary"} />}
       </Row>
@@ -111,7 +111,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
   );
 });
 
-// A sold-out class stays at full opacity: its words still have to be read.
+// What is sold out stays at full opacity: its words still have to be read.
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   body: { gap: space.sm, padding: space.gutter, paddingBottom: space.md, opacity: 1, outlineOffset: -3 },

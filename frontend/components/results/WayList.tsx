@@ -1,5 +1,5 @@
 import type { Trip } from "@ttb/core/schemas/trip";
-import { useCallback, useState, type ComponentType, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ComponentType, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { AppText } from "@/components/common/AppText";
@@ -22,6 +22,12 @@ export function WayList({ ways, traveller, Details, onChoose }: Props): ReactEle
   // Kept here, since a card that scrolls far out of view is unmounted.
   const [openKeys, setOpenKeys] = useState<string[]>([]);
   const toggle = useCallback((key: string) => setOpenKeys((keys) => toggled(keys, key)), []);
+  // A callback that never changes spares the cards a redraw whenever the screen has one.
+  const latestOnChoose = useRef(onChoose);
+  useEffect(() => {
+    latestOnChoose.current = onChoose;
+  });
+  const choose = useCallback((legs: Trip[]) => latestOnChoose.current(legs), []);
   const direct = ways.filter((way) => way.kind === "direct");
   const journeys = ways.filter((way) => way.kind === "journey");
   const rows: (Way | string)[] = [
@@ -33,7 +39,7 @@ export function WayList({ ways, traveller, Details, onChoose }: Props): ReactEle
     <FlatList
       data={rows}
       keyExtractor={(row) => (typeof row === "string" ? row : row.key)}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={7}
       contentContainerStyle={styles.list}
@@ -51,7 +57,7 @@ export function WayList({ ways, traveller, Details, onChoose }: Props): ReactEle
             now={traveller.now}
             Details={Details}
             onToggle={toggle}
-            onChoose={onChoose}
+            onChoose={choose}
           />
         )
       }

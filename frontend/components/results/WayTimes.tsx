@@ -23,7 +23,7 @@ export function WayTimes({ way, preferred }: { way: Way; preferred: boolean }): 
   return (
     <>
       <View>
-        <Row>
+        <Row wrap>
           <AppText variant="heading">{format.time(first.departAt)}</AppText>
           <View style={styles.rule} />
           <AppText variant="caption" color="secondary" center style={styles.duration}>

@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.cardBorder,
   },
-  dates: { flexDirection: "row", gap: space.sm },
-  date: { flex: 1 },
+  dates: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  date: { flexGrow: 1, width: 130 },
 });

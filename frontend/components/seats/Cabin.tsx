@@ -103,7 +103,7 @@ const noses = StyleSheet.create({
 
 const styles = StyleSheet.create({
   body: {
-    alignSelf: "center",
+    alignSelf: "flex-start",
     gap: space.sm,
     padding: space.md,
     paddingTop: space.xs,

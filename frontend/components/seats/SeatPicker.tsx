@@ -20,8 +20,6 @@ interface Props {
   onPickAll: (codes: string[]) => void;
 }
 
-const ROOM_ABOVE_PICKS = 80;
-
 const freeCount = (seats: readonly Seat[]): number => seats.filter((seat) => seat.state === "free").length;
 
 export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }: Props): ReactElement {
@@ -43,7 +41,7 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
     const group = here.length > 0 ? here : bestGroup(map, passengers);
     onPickAll(group.map((seat) => seat.code));
     setSectionId(group[0]?.section);
-    scroller.current?.scrollTo({ y: (rowTops.current.get(group[0]?.row ?? 0) ?? 0) - ROOM_ABOVE_PICKS });
+    scroller.current?.scrollTo({ y: rowTops.current.get(group[0]?.row ?? 0) ?? 0 });
   };
 
   const choices = map.sections.map(({ id, kind }) => {
@@ -77,14 +75,16 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
         {section && (
           <>
             <SeatLegend seats={seatsIn(section.id)} />
-            <Cabin
-              mode={mode}
-              section={section}
-              seats={seatsIn(section.id)}
-              picks={picks}
-              onToggle={onToggle}
-              onRowLayout={(row, y) => rowTops.current.set(row, y)}
-            />
+            <ScrollView horizontal contentContainerStyle={styles.cabin}>
+              <Cabin
+                mode={mode}
+                section={section}
+                seats={seatsIn(section.id)}
+                picks={picks}
+                onToggle={onToggle}
+                onRowLayout={(row, y) => rowTops.current.set(row, y)}
+              />
+            </ScrollView>
           </>
         )}
       </ScrollView>
@@ -94,5 +94,6 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
 
 const styles = StyleSheet.create({
   sections: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  cabin: { flexGrow: 1, justifyContent: "center" },
   map: { gap: space.md, padding: space.gutter, paddingTop: space.xs },
 });

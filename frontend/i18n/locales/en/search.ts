@@ -29,7 +29,7 @@ export const search = {
   operatorsCaption: "Routes, terms and your preferred carriers",
   demo: "Demo: tickets are not valid for travel.",
   resume: "Continue your booking",
-  resumeTime: "Held for you for {{time}} more",
+  resumeTime: "Held for another {{time}}",
   picker: {
     recent: "Recent",
     popular: "Popular",
