@@ -10,15 +10,15 @@ export type HoldLocks = "none" | "hold" | "hold_and_runs";
 export type HoldLocator = [by: keyof typeof OPENERS, id: string];
 
 const opener = (name: string, holdId: string) =>
-  statement<[id: string, locks: HoldLocks], { hold: HoldRecord | null }>(
-    `open_hold_by_${name}`,
-    `SELECT open_hold(${holdId}, $2) AS hold`,
+  statement<[ids: (string | null)[], locks: HoldLocks], { hold: HoldRecord | null }>(
+    `open_holds_by_${name}`,
+    `SELECT open_holds(ARRAY(SELECT ${holdId} FROM unnest($1::uuid[]) AS given), $2) AS hold`,
   );
 
 const OPENERS = {
-  hold: opener("id", "$1"),
-  booking: opener("booking", "(SELECT hold_id FROM bookings WHERE id = $1)"),
-  payment: opener("payment", "(SELECT hold_id FROM payments WHERE id = $1)"),
+  hold: opener("id", "given"),
+  booking: opener("booking", "(SELECT hold_id FROM bookings WHERE id = given)"),
+  payment: opener("payment", "(SELECT hold_id FROM payments WHERE id = given)"),
 };
 
 const LOWER_CASE_UUID = z.guid().lowercase();
@@ -27,12 +27,26 @@ export function isRecordId(id: string): boolean {
   return LOWER_CASE_UUID.safeParse(id).success;
 }
 
+/** Gives a hold, or null, for each id. */
+export async function openHolds(
+  db: Db | Transaction,
+  by: HoldLocator[0],
+  ids: string[],
+  locks: HoldLocks,
+): Promise<(HoldRecord | null)[]> {
+  const rows = await OPENERS[by](db, [ids.map((id) => (isRecordId(id) ? id : null)), locks]);
+  const found = rows.flatMap(({ hold }) => hold?.id ?? []);
+  // Neither copy would show what is done to the other.
+  if (new Set(found).size < found.length) throw new Error("One hold was opened twice in one transaction.");
+  return rows.map(({ hold }) => hold);
+}
+
 export async function openHold(
   db: Db | Transaction,
   [by, id]: HoldLocator,
   locks: HoldLocks = "none",
 ): Promise<HoldRecord | null> {
-  return isRecordId(id) ? (await OPENERS[by](db, [id, locks]))[0]!.hold : null;
+  return (await openHolds(db, by, [id], locks))[0]!;
 }
 
 /** Ends unpaid bookings and frees their seats. */
@@ -58,5 +72,5 @@ export const setPartnerReference = statement<[holdId: string, reference: string]
 
 export const selectPartnerHold = statement<[partnerId: string, reference: string], { hold: HoldRecord }>(
   "partner_hold",
-  "SELECT open_hold(id, 'none') AS hold FROM holds WHERE partner_id = $1 AND partner_reference = $2",
+  "SELECT open_holds(ARRAY[id], 'none') AS hold FROM holds WHERE partner_id = $1 AND partner_reference = $2",
 );

@@ -1,10 +1,11 @@
 import type { Amounts } from "@ttb/core/rules/totals";
 import { statement } from "../statement";
 import type { Transaction } from "../transaction";
-import type { HoldRecord, PaymentRecord, StoredPassenger } from "./records";
+import type { PaymentRecord, StoredPassenger } from "./records";
 import { millis } from "./time";
 
-export interface NewPayment extends Pick<PaymentRecord, "id" | "method" | "currency" | "promoCode"> {
+export interface NewPayment extends Pick<PaymentRecord, "id" | "requestHash" | "method" | "currency" | "promoCode"> {
+  holdId: string;
   userId: string | null;
   passengers: StoredPassenger[];
   totals: Amounts;
@@ -14,31 +15,36 @@ export interface NewPayment extends Pick<PaymentRecord, "id" | "method" | "curre
 /** By then a call to the gateway has been answered or has timed out. */
 const FIRST_CHECK = "interval '11 seconds'";
 
-const insertPayment = statement<unknown[], never>(
-  "insert_payment",
-  `WITH payment AS (
-     INSERT INTO payments (id, hold_id, user_id, method, currency, amount_minor, shares, promo_code, points_used,
-                           status, expires_at, check_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, 'pending', $10, now() + ${FIRST_CHECK})
+const insertPayments = statement<[payments: string, lines: string], never>(
+  "insert_payments",
+  `WITH intent AS (
+     SELECT * FROM json_to_recordset($1) AS given (id uuid, "holdId" uuid, "userId" uuid, "requestHash" text,
+       method text, currency text, "amountMinor" bigint, shares json, "promoCode" text, "pointsUsed" bigint)
+   ), payment AS (
+     INSERT INTO payments (id, hold_id, user_id, request_hash, method, currency, amount_minor, shares, promo_code,
+                           points_used, status, expires_at, check_at)
+     SELECT *, 'pending', (SELECT expires_at FROM holds WHERE holds.id = "holdId"), now() + ${FIRST_CHECK} FROM intent
    ), owner AS (
-     UPDATE holds SET user_id = $3 WHERE id = $2 AND user_id IS DISTINCT FROM $3
+     UPDATE holds SET user_id = "userId" FROM intent WHERE holds.id = "holdId" AND user_id IS DISTINCT FROM "userId"
    )
-   UPDATE bookings SET status = 'pending_payment', payment_id = $1, user_id = $3, passengers = $11,
-     subtotal_minor = "subtotalMinor", discount_minor = "discountMinor", points_used = "pointsUsed",
-     points_earned = "pointsEarned"
-   FROM json_to_recordset($12)
-     AS line ("bookingId" uuid, "subtotalMinor" bigint, "discountMinor" bigint, "pointsUsed" bigint, "pointsEarned" bigint)
-   WHERE hold_id = $2 AND id = "bookingId"`,
+   UPDATE bookings SET status = 'pending_payment', payment_id = "paymentId", user_id = "userId",
+     passengers = line.passengers, subtotal_minor = "subtotalMinor", discount_minor = "discountMinor",
+     points_used = "pointsUsed", points_earned = "pointsEarned"
+   FROM json_to_recordset($2) AS line ("bookingId" uuid, "paymentId" uuid, "userId" uuid, passengers json,
+     "subtotalMinor" bigint, "discountMinor" bigint, "pointsUsed" bigint, "pointsEarned" bigint)
+   WHERE id = "bookingId"`,
 );
 
 /** Records the intent to pay, which reserves the code and the points, and makes the payer the hold's owner. */
-export async function recordIntent(transaction: Transaction, hold: HoldRecord, payment: NewPayment): Promise<void> {
-  const { id, userId, method, currency, promoCode, totals, lines } = payment;
-  const shares = Object.fromEntries(lines.map((line) => [line.bookingId, line.totalMinor]));
-  await insertPayment(transaction, [
-    ...[id, hold.id, userId, method, currency, totals.totalMinor, JSON.stringify(shares), promoCode, totals.pointsUsed],
-    ...[new Date(hold.expiresAt).toISOString(), JSON.stringify(payment.passengers), JSON.stringify(lines)],
-  ]);
+export async function recordIntents(transaction: Transaction, payments: NewPayment[]): Promise<void> {
+  const intents = payments.map(({ totals, lines, passengers: _, ...payment }) => {
+    const shares = Object.fromEntries(lines.map((line) => [line.bookingId, line.totalMinor]));
+    return { ...payment, amountMinor: totals.totalMinor, pointsUsed: totals.pointsUsed, shares };
+  });
+  const allLines = payments.flatMap(({ id: paymentId, userId, passengers, lines }) =>
+    lines.map((line) => ({ ...line, paymentId, userId, passengers })),
+  );
+  await insertPayments(transaction, [JSON.stringify(intents), JSON.stringify(allLines)]);
 }
 
 export const recordRedirect = statement<[paymentId: string, providerRef: string, redirectUrl: string | null], never>(
@@ -62,19 +68,22 @@ export const recordUnapplied = statement<
    UPDATE bookings SET status = 'failed' WHERE hold_id = $2 AND payment_id = $1 AND status = 'pending_payment'`,
 );
 
-/** `ticketCodes` maps booking ids to codes. */
-export const recordSale = statement<
-  [paymentId: string, holdId: string, providerRef: string | null, ticketCodes: string],
+/** Gives the number of claims that no longer lapse. */
+export const recordSales = statement<
+  [paymentIds: string[], providerRefs: (string | null)[], bookingIds: string[], ticketCodes: string[]],
   { claims: number }
 >(
-  "record_sale",
+  "record_sales",
   `WITH payment AS (
-     UPDATE payments SET status = 'succeeded', applied = true, provider_ref = $3 WHERE id = $1
+     UPDATE payments SET status = 'succeeded', applied = true, provider_ref = ($2::text[])[array_position($1::uuid[], id)]
+     WHERE id = ANY ($1::uuid[])
    ), sold AS (
-     UPDATE bookings SET status = 'confirmed', ticket_code = $4::json->>id::text
-     WHERE hold_id = $2 AND payment_id = $1 RETURNING id, run_id
+     UPDATE bookings SET status = 'confirmed', ticket_code = ($4::text[])[array_position($3::uuid[], id)]
+     WHERE id = ANY ($3::uuid[]) RETURNING id, run_id, units || coalesce(onward_units, '[]') AS units
    ), kept AS (
-     UPDATE claims SET lapses_at = NULL FROM sold WHERE claims.run_id = sold.run_id AND booking_id = sold.id RETURNING 1
+     UPDATE claims SET lapses_at = NULL FROM sold
+     WHERE claims.run_id = sold.run_id AND unit = ANY (ARRAY(SELECT jsonb_array_elements_text(units)))
+       AND booking_id = sold.id RETURNING 1
    )
    SELECT count(*) AS claims FROM kept`,
 );

@@ -1,4 +1,4 @@
-import { INDEXED_PLANS, lockRunsSql, SHARE_CATALOGUE } from "./locks";
+import { FUNCTION_SETTINGS, lockRunsSql, SHARE_CATALOGUE } from "./locks";
 import { millis } from "./time";
 
 /**
@@ -7,7 +7,7 @@ import { millis } from "./time";
  */
 export const placeHoldsFunction = /* sql */ `
   CREATE FUNCTION place_holds(run_ids text[], orders jsonb, sales text[]) RETURNS SETOF jsonb
-  LANGUAGE plpgsql ${INDEXED_PLANS} AS $$
+  LANGUAGE plpgsql ${FUNCTION_SETTINGS} AS $$
   DECLARE
     cancelled text[];
     catalogue bigint;

@@ -8,9 +8,11 @@ export type PromotionRow = Tables["promotions"];
 /** A payment uses its code once it has bought something, and while it still may. */
 const IN_USE = "(applied OR (status = 'pending' AND expires_at > clock_timestamp()))";
 
-export const lockPromotion = statement<[code: string], never>(
-  "lock_promotion",
-  "SELECT FROM promotions WHERE code = $1 AND coalesce(max_uses, max_uses_per_user) IS NOT NULL FOR NO KEY UPDATE",
+/** Only those that limit their uses. */
+export const lockPromotions = statement<[codes: string[]], never>(
+  "lock_promotions",
+  `SELECT FROM promotions WHERE code = ANY ($1) AND coalesce(max_uses, max_uses_per_user) IS NOT NULL
+   ORDER BY code FOR NO KEY UPDATE`,
 );
 
 export const countUses = statement<[code: string], { uses: number }>(

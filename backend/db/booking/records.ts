@@ -44,6 +44,7 @@ export interface RefundRecord extends Refund {
 
 export interface PaymentRecord {
   id: string;
+  requestHash: string;
   method: PaymentMethod | "partner";
   currency: Currency;
   amountMinor: number;

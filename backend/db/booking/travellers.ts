@@ -9,7 +9,7 @@ export interface ListedBooking {
 
 const OWN = "SELECT id, hold_id, ends_at FROM bookings WHERE user_id = $1";
 const LATEST_FIRST = "ORDER BY ends_at DESC, id DESC";
-const LISTED = "SELECT id, ends_at <= now() AS past, open_hold(hold_id, 'none') AS hold";
+const LISTED = "SELECT id, ends_at <= now() AS past, open_holds(ARRAY[hold_id], 'none') AS hold";
 
 export const selectRecentBookings = statement<[userId: string, mostPast: number], ListedBooking>(
   "recent_bookings",

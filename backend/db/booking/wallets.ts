@@ -1,21 +1,25 @@
 import type { Currency } from "@ttb/core/schemas/common";
 import type { PointsEntry } from "@ttb/core/schemas/loyalty";
 import { statement } from "../statement";
+import type { Transaction } from "../transaction";
 import { millis, NOW_MILLIS } from "./time";
 
 export interface Wallet {
-  balance: number;
+  userId: string;
+  currency: Currency;
   /** Earned points that were spent before their booking was cancelled. Future earnings pay it off. */
   debt: number;
+  /** The clock once its lock was taken. */
+  lockedAt: number;
 }
 
-export type NewEntry = Pick<PointsEntry, "bookingId" | "delta" | "reason">;
+export type NewEntry = Pick<PointsEntry, "userId" | "currency" | "bookingId" | "delta" | "reason">;
 
-export const lockWallet = statement<[userId: string, Currency], Wallet & { now: number }>(
-  "lock_wallet",
-  `INSERT INTO wallets (user_id, currency) VALUES ($1, $2)
+export const lockWallets = statement<[userIds: string[], Currency[]], Wallet>(
+  "lock_wallets",
+  `INSERT INTO wallets (user_id, currency) SELECT DISTINCT * FROM unnest($1::uuid[], $2::text[]) ORDER BY 1, 2
    ON CONFLICT (user_id, currency) DO UPDATE SET balance = wallets.balance
-   RETURNING balance, debt, ${NOW_MILLIS} AS now`,
+   RETURNING user_id AS "userId", currency, debt, ${NOW_MILLIS} AS "lockedAt"`,
 );
 
 /** Each balance, less what pending payments have reserved. */
@@ -28,16 +32,26 @@ export const selectSpendable = statement<[userId: string], { currency: Currency;
    FROM wallets WHERE user_id = $1`,
 );
 
-export const postEntries = statement<[userId: string, Currency, entries: string, debt: number], never>(
+const updateWallets = statement<[wallets: string, entries: string], never>(
   "post_points",
   `WITH posted AS (
      INSERT INTO points_entries (user_id, currency, booking_id, delta, reason)
-     SELECT $1, $2, "bookingId", delta, reason FROM json_to_recordset($3) AS entry ("bookingId" uuid, delta bigint, reason text)
-     WHERE delta <> 0 RETURNING delta
+     SELECT * FROM json_to_recordset($2) AS entry ("userId" uuid, currency text, "bookingId" uuid, delta bigint, reason text)
+     RETURNING user_id, currency, delta
    )
-   UPDATE wallets SET balance = balance + (SELECT coalesce(sum(delta), 0) FROM posted), debt = $4
-   WHERE user_id = $1 AND currency = $2`,
+   UPDATE wallets SET debt = given.debt, balance = balance + (
+     SELECT coalesce(sum(delta), 0) FROM posted WHERE posted.user_id = "userId" AND posted.currency = given.currency)
+   FROM json_to_recordset($1) AS given ("userId" uuid, currency text, debt bigint)
+   WHERE user_id = "userId" AND wallets.currency = given.currency`,
 );
+
+/** Adds the entries to their wallets' balances, and saves each wallet's debt. */
+export async function postEntries(transaction: Transaction, wallets: Wallet[], entries: NewEntry[]): Promise<void> {
+  await updateWallets(transaction, [
+    JSON.stringify(wallets),
+    JSON.stringify(entries.filter(({ delta }) => delta !== 0)),
+  ]);
+}
 
 export const openWallet = statement<[userId: string, Currency, points: number], never>(
   "open_wallet",

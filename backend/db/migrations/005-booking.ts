@@ -1,4 +1,4 @@
-import { openHoldFunction } from "../booking/openHoldFunction";
+import { openHoldsFunction } from "../booking/openHoldsFunction";
 import { placeHoldsFunction } from "../booking/placeHoldsFunction";
 
 export const bookingSchema = /* sql */ `
@@ -21,8 +21,10 @@ export const bookingSchema = /* sql */ `
     note text,
     -- Checked at the end of a statement, so that an import can move a run's spans together.
     PRIMARY KEY (run_id, unit, span_from) DEFERRABLE,
-    CONSTRAINT claims_never_overlap
-      EXCLUDE USING gist (run_id WITH =, unit WITH =, int4range(span_from, span_to) WITH &&) DEFERRABLE
+    -- GiST compares one number far faster than two texts.
+    CONSTRAINT claims_never_overlap EXCLUDE USING gist (
+      hashtextextended(run_id || ' ' || unit, 0) WITH =, int4range(span_from, span_to) WITH &&
+    ) DEFERRABLE
   ) WITH (autovacuum_vacuum_scale_factor = 0.02, autovacuum_vacuum_insert_scale_factor = 0.05);
 
   CREATE TABLE holds (
@@ -96,6 +98,7 @@ export const bookingSchema = /* sql */ `
     id uuid PRIMARY KEY,
     hold_id uuid NOT NULL,
     user_id uuid,
+    request_hash text NOT NULL,
     method text NOT NULL CHECK (method IN ('card', 'bank_transfer', 'partner')),
     currency text NOT NULL,
     amount_minor bigint NOT NULL CHECK (amount_minor >= 0),
@@ -157,5 +160,5 @@ export const bookingSchema = /* sql */ `
   );
 
   ${placeHoldsFunction}
-  ${openHoldFunction}
+  ${openHoldsFunction}
 `;

@@ -9,7 +9,7 @@ import { hashToken, newToken } from "@/utils/secrets";
 import { newId } from "./codes";
 import { orderItems } from "./holdItems";
 import { requireOwn, type Customer } from "./ownership";
-import { requestKeyOf, requireSameRequest, type RequestKey } from "./requestKey";
+import { keyMismatch, requestKeyOf, type RequestKey } from "./requestKey";
 import { holdView } from "./views";
 
 /** Mobile carriers put many people behind one address. */
@@ -65,7 +65,7 @@ function quotasOf({ partnerId, userId, address }: Customer): Quota[] {
 
 async function firstAnswer({ db }: Context, customer: Customer, key: RequestKey): Promise<NewHold> {
   const hold = requireOwn(await openHold(db, ["hold", key.id]), customer);
-  requireSameRequest(key, hold.requestHash);
+  if (hold.requestHash !== key.requestHash) throw keyMismatch();
   return { ...holdView(hold), holdToken: key.secret };
 }
 

@@ -2,13 +2,13 @@ import type { Confirmation } from "@ttb/core/api/partner";
 import type { Booking, Hold } from "@ttb/core/schemas/booking";
 import type { Context } from "@/context";
 import { openHold, selectPartnerHold, setPartnerReference } from "@/db/booking/holds";
-import { recordIntent } from "@/db/booking/payments";
+import { recordIntents } from "@/db/booking/payments";
 import type { HoldRecord } from "@/db/booking/records";
 import { isUniqueViolation } from "@/db/errors";
 import { inTransaction, type Transaction } from "@/db/transaction";
 import { Problem } from "@/problem";
 import { NO_REDUCTIONS, payableWith, price, requireDocuments, requireExpectedTotal } from "@/services/payments/pricing";
-import { issueTickets } from "@/services/payments/settle";
+import { issueTickets } from "@/services/payments/tickets";
 import { newId } from "./codes";
 import { requireOwn, type Customer } from "./ownership";
 import { holdView } from "./views";
@@ -44,17 +44,9 @@ async function sellAll(transaction: Transaction, hold: HoldRecord, confirmation:
       ...totals.shares[index]!,
       pointsEarned: 0,
     }));
-    await recordIntent(transaction, hold, {
-      id,
-      userId: null,
-      method: "partner",
-      currency,
-      promoCode: null,
-      passengers,
-      totals,
-      lines,
-    });
-    await issueTickets(transaction, hold.id, id, bookings, confirmation.reference);
+    const payer = { holdId: hold.id, userId: null, requestHash: "", method: "partner" as const };
+    await recordIntents(transaction, [{ id, ...payer, currency, promoCode: null, passengers, totals, lines }]);
+    await issueTickets(transaction, [{ paymentId: id, providerRef: confirmation.reference, bookings }]);
   }
 }
 

@@ -22,16 +22,14 @@ export function requestKeyOf(key: string | undefined, scope: string, request: un
   };
 }
 
-export function requireSameRequest(key: RequestKey, firstRequestHash: string): void {
-  if (key.requestHash !== firstRequestHash) {
-    throw new Problem("idempotency_mismatch", "This Idempotency-Key came with another request before.");
-  }
+export function keyMismatch(): Problem {
+  return new Problem("idempotency_mismatch", "This Idempotency-Key came with another request before.");
 }
 
 /** The key is kept only if the transaction commits, so a refused request may be sent again under it. */
 export async function isRepeat(transaction: Transaction, key: RequestKey | undefined): Promise<boolean> {
   if (!key) return false;
   const [first] = await claimRequestKey(transaction, [key.id, key.requestHash]);
-  requireSameRequest(key, first!.requestHash);
+  if (first!.requestHash !== key.requestHash) throw keyMismatch();
   return !first!.fresh;
 }

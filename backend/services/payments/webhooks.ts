@@ -15,8 +15,8 @@ export const webhookEndpoint = endpoint({
   body: gatewayEventSchema,
 });
 
-export function receiveWebhook(context: Context, body: Buffer, headers: IncomingHttpHeaders): Promise<void> {
+export async function receiveWebhook(context: Context, body: Buffer, headers: IncomingHttpHeaders): Promise<void> {
   const event = context.gateway.readWebhook(body, headers);
   if (!event) throw new Problem("invalid_signature", "The webhook is not signed, recent and well formed.");
-  return event.type === "charge.updated" ? applyCharge(context, event.data) : applyRefund(context, event.data);
+  await (event.type === "charge.updated" ? applyCharge(context, event.data) : applyRefund(context, event.data));
 }

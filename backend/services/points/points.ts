@@ -3,7 +3,7 @@ import type { Points } from "@ttb/core/schemas/loyalty";
 import type { Context } from "@/context";
 import type { BookingRecord } from "@/db/booking/records";
 import {
-  lockWallet,
+  lockWallets,
   openWallet,
   postEntries,
   selectEntries,
@@ -41,30 +41,40 @@ export async function grantOpeningPoints(
   await openWallet(db, [userId, currency, points]);
 }
 
-/** Takes the points that one payment's bookings use, and credits what they earn. The wallet must be locked. */
+/** Takes the points that each booking uses, and credits what it earns. The wallets must be locked. */
 export async function postSalePoints(
   transaction: Transaction,
-  userId: string,
-  { debt }: Wallet,
-  bookings: BookingRecord[],
+  wallets: Wallet[],
+  sold: { userId: string | null; booking: BookingRecord }[],
 ): Promise<void> {
-  const entries = bookings.flatMap(({ id: bookingId, pointsUsed, pointsEarned }): NewEntry[] => {
-    const repaid = Math.min(debt, pointsEarned);
-    debt -= repaid;
-    return [
-      { bookingId, delta: -pointsUsed, reason: "redeem" },
-      { bookingId, delta: pointsEarned, reason: "earn" },
-      { bookingId, delta: -repaid, reason: "reverse" },
-    ];
-  });
-  await postEntries(transaction, [userId, bookings[0]!.currency, JSON.stringify(entries), debt]);
+  const entries = sold.flatMap(
+    ({ userId, booking: { id: bookingId, currency, pointsUsed, pointsEarned } }): NewEntry[] => {
+      const wallet = wallets.find((one) => one.userId === userId && one.currency === currency)!;
+      const repaid = Math.min(wallet.debt, pointsEarned);
+      wallet.debt -= repaid;
+      const entry = { userId: wallet.userId, currency, bookingId };
+      return [
+        { ...entry, delta: -pointsUsed, reason: "redeem" },
+        { ...entry, delta: pointsEarned, reason: "earn" },
+        { ...entry, delta: -repaid, reason: "reverse" },
+      ];
+    },
+  );
+  await postEntries(transaction, wallets, entries);
 }
 
 /** Redeemed points come back first. Earned ones are then taken down to zero, and the rest becomes a debt. */
 export async function reversePoints(transaction: Transaction, userId: string, booking: BookingRecord): Promise<void> {
   const { id: bookingId, currency, pointsUsed, pointsEarned } = booking;
-  const [wallet] = await lockWallet(transaction, [userId, currency]);
+  const wallet = (await lockWallets(transaction, [[userId], [currency]]))[0]!;
   const taken = Math.min(pointsEarned, pointsUsed + (await spendableBalance(transaction, userId, currency)));
-  const entries: NewEntry[] = [pointsUsed, -taken].map((delta) => ({ bookingId, delta, reason: "reverse" }));
-  await postEntries(transaction, [userId, currency, JSON.stringify(entries), wallet!.debt + pointsEarned - taken]);
+  wallet.debt += pointsEarned - taken;
+  const entries = [pointsUsed, -taken].map((delta): NewEntry => ({
+    userId,
+    currency,
+    bookingId,
+    delta,
+    reason: "reverse",
+  }));
+  await postEntries(transaction, [wallet], entries);
 }

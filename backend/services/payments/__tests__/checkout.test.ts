@@ -96,8 +96,22 @@ describeOnBoth("checkout", (server) => {
     const answers = await Promise.all([1, 2, 3].map(() => pay(user, held, { idempotencyKey })));
     expect(answers).toEqual([answers[0], answers[0], { ...answers[0], status: "confirmed" }]);
     expect((await tryPay(user, held, { idempotencyKey, points: 1 })).code).toBe("idempotency_mismatch");
+    const another = await hold(user, places(await shop.outbound()));
+    expect((await tryPay(user, another, { idempotencyKey })).code).toBe("idempotency_mismatch");
     expect((await tryPay(user, held)).code).toBe("already_paid");
     expect((await shop.moved(held.id)).charged).toEqual([2000]);
+  });
+
+  it("lets no refusal spoil the payments that arrive with it", async () => {
+    const [trip, user] = [await shop.outbound(), await shop.user()];
+    const holds = await Promise.all(Array.from({ length: 12 }, () => hold(user, places(trip))));
+    const answers = await Promise.all(
+      holds.map((held, n) => tryPay(user, held, { expectedTotalMinor: n % 4 ? 2000 : 1 })),
+    );
+    expect(answers.map(({ code, body }) => code ?? body.bookings[0].status)).toEqual(
+      holds.map((_, n) => (n % 4 ? "confirmed" : "price_changed")),
+    );
+    expect(await balance(user)).toBe(9 * 20);
   });
 
   it("prices each passenger by type, at the adult fare where there is no concession", async () => {

@@ -4,7 +4,7 @@ import { listPromotions, quoteBooking } from "@ttb/core/api/booking";
 import { expect, it } from "vitest";
 import { describeOnBoth } from "@/__tests__/support/server";
 import { buy, DECLINED, hold, openShop, pay, places, tryPay } from "@/services/booking/__tests__/shop";
-import { MOST_ATTEMPTS } from "@/services/payments/pay";
+import { MOST_ATTEMPTS } from "@/services/payments/intent";
 import { WRONG_CODES } from "../promotions";
 
 describeOnBoth(
