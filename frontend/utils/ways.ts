@@ -12,6 +12,8 @@ export interface Way {
   /** Where and when it starts, and where and when it ends. */
   first: Trip;
   last: Trip;
+  /** Every pair of stops that the search covers on this vehicle, this one included, where there are several. */
+  stopPairs?: Way[];
 }
 
 /** Why a day has no ways. "beforeArrival" is for a return whose departures all leave too early. */
@@ -43,6 +45,28 @@ export const legsOf = (way: Way): Trip[] => (way.kind === "journey" ? way.trips 
 export const hasRoom = (trip: Trip, passengers: number): boolean =>
   trip.seatsLeft >= passengers || trip.seatChange !== undefined;
 
+export const isBookable = (way: Way, passengers: number): boolean =>
+  way.trips.some((trip) => hasRoom(trip, passengers));
+
+/** One way for each vehicle. Its main pair of stops has room, is the most served that day, and then the longest. */
+export function onePerVehicle(ways: readonly Way[], passengers: number): Way[] {
+  const direct = ways.filter((way) => way.kind === "direct");
+  const visits = groupBy(
+    direct.flatMap(({ first }) => [first.fromPlaceId, first.toPlaceId]),
+    (stop) => stop,
+  );
+  const traffic = new Map(visits.map((group) => [group[0], group.length]));
+  const served = ({ first }: Way): number =>
+    (traffic.get(first.fromPlaceId) ?? 0) + (traffic.get(first.toPlaceId) ?? 0);
+  const room = (way: Way): number => Number(isBookable(way, passengers));
+
+  const vehicles = groupBy(direct, (way) => way.first.runId).map((pairs) => {
+    const [main] = pairs.sort((a, b) => room(b) - room(a) || served(b) - served(a) || minutesOf(b) - minutesOf(a));
+    return pairs.length > 1 ? { ...main, stopPairs: pairs } : main;
+  });
+  return [...vehicles, ...ways.filter((way) => way.kind === "journey")];
+}
+
 export const minutesOf = ({ first, last }: Way): number => minutesBetween(first.departAt, last.arriveAt);
 
 /** A journey's fares added up in each currency, or a vehicle's cheapest class that has room. */
@@ -62,7 +86,7 @@ export function waitsOvernight({ arriveAt }: Trip, { departAt }: Trip): boolean 
 function rank(way: Way, order: SortOrder, passengers: number): number[] {
   const start = Date.parse(way.first.departAt);
   if (order === "time") return [start, minutesOf(way)];
-  const full = Number(!way.trips.some((trip) => hasRoom(trip, passengers)));
+  const full = Number(!isBookable(way, passengers));
   if (order === "duration") return [full, minutesOf(way), start];
   // Fares compare only among ways that are sold in the same currencies.
   const fares = faresOf(way, passengers);

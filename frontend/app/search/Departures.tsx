@@ -23,7 +23,7 @@ import { legQuery } from "@/utils/searches";
 import { seatedLegs, startSelection } from "@/utils/selection";
 import { dateOf } from "@/utils/time";
 import { filterCount, filterWays, type Filters } from "@/utils/wayFilters";
-import { sortWays, type SortOrder } from "@/utils/ways";
+import { onePerVehicle, sortWays, type SortOrder } from "@/utils/ways";
 import { WayDetails } from "./WayDetails";
 
 export function Departures({ navigation, route }: ScreenProps<"Departures">): ReactElement {
@@ -45,10 +45,11 @@ export function Departures({ navigation, route }: ScreenProps<"Departures">): Re
   const [filters, setFilters] = useState<Filters>({});
   const [filtering, setFiltering] = useState(false);
 
+  const { passengers } = traveller;
   const ways = found.data?.ways;
   const shown = useMemo(
-    () => sortWays(filterWays(ways ?? [], filters, traveller), order, traveller.passengers),
-    [ways, filters, order, traveller],
+    () => sortWays(onePerVehicle(filterWays(ways ?? [], filters, traveller), passengers), order, passengers),
+    [ways, filters, order, traveller, passengers],
   );
 
   const setDate = (date: string): void => navigation.setParams(arrivalAt ? { returnDate: date } : { date });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { size, space } from "@/theme/tokens";
-import { AppText } from "./AppText";
+import { CaptionedText } from "./CaptionedText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -29,19 +29,11 @@ export function Checkbox({ label, caption, checked, role = "checkbox", disabled,
       onPress={() => onChange(!checked)}
     >
       <Icon name={MARKS[role][checked ? "on" : "off"]} size={24} color={checked ? "accent" : "secondary"} />
-      <View style={styles.text}>
-        <AppText>{label}</AppText>
-        {caption ? (
-          <AppText variant="caption" color="secondary">
-            {caption}
-          </AppText>
-        ) : null}
-      </View>
+      <CaptionedText caption={caption}>{label}</CaptionedText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: size.touch, flexDirection: "row", alignItems: "center", gap: space.md },
-  text: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, shadow, space } from "@/theme/tokens";
-import { AppText } from "./AppText";
+import { CaptionedText } from "./CaptionedText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -25,14 +25,9 @@ export function ListCard({ title, caption, right, onPress, initiallyOpen = false
         style={styles.head}
         onPress={onPress ?? (() => setOpen(!open))}
       >
-        <View style={styles.text}>
-          <AppText variant="title">{title}</AppText>
-          {caption ? (
-            <AppText variant="caption" color="secondary">
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
+        <CaptionedText variant="title" caption={caption}>
+          {title}
+        </CaptionedText>
         {right}
         <Icon name={onPress ? "chevron-forward" : unfoldIcon} color="accent" />
       </Touchable>
@@ -50,7 +45,7 @@ const styles = StyleSheet.create({
     boxShadow: shadow.card,
   },
   head: { flexDirection: "row", alignItems: "center", gap: space.sm, padding: space.gutter },
-  text: { flex: 1, gap: 2 },
+
   body: {
     gap: space.sm,
     marginHorizontal: space.gutter,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, size, space } from "@/theme/tokens";
-import { AppText } from "./AppText";
+import { CaptionedText } from "./CaptionedText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -17,14 +17,9 @@ export function ListRow({ title, caption, icon, right, style, ...press }: Props)
   const content = (
     <>
       {icon && <Icon name={icon} />}
-      <View style={styles.text}>
-        <AppText weight="medium">{title}</AppText>
-        {caption ? (
-          <AppText variant="caption" color="secondary">
-            {caption}
-          </AppText>
-        ) : null}
-      </View>
+      <CaptionedText weight="medium" caption={caption}>
+        {title}
+      </CaptionedText>
       {right === undefined && press.onPress ? <Icon name="chevron-forward" color="accent" /> : right}
     </>
   );
@@ -46,5 +41,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.listBorder,
   },
-  text: { flex: 1 },
 });

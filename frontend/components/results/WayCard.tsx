@@ -12,15 +12,18 @@ import { Row } from "@/components/common/Row";
 import { Touchable } from "@/components/common/Touchable";
 
 import { colors, radius, size, space } from "@/theme/tokens";
-import { faresOf, hasRoom, legsOf, type Way } from "@/utils/ways";
+import { faresOf, hasRoom, isBookable, legsOf, type Way } from "@/utils/ways";
 import { ChangeNote } from "./ChangeNote";
 import { ClassLine } from "./ClassLine";
 import { LegChips } from "./LegChips";
+import { StopChoices } from "./StopChoices";
 import { TermsNote } from "./TermsNote";
 import { WayTimes } from "./WayTimes";
 
 interface Props {
   way: Way;
+  /** The key of the pair of stops that the traveller chose in place of the main one. */
+  pairKey: string | undefined;
   passengers: number;
   preferred: boolean;
   open: boolean;
@@ -29,17 +32,20 @@ interface Props {
   /** What the card shows when it is open. */
   Details: ComponentType<{ way: Way; now: number }>;
   onToggle: (key: string) => void;
+  onChoosePair: (key: string, pairKey: string) => void;
   onChoose: (legs: Trip[]) => void;
 }
 
 export const WayCard = memo(function WayCard(props: Props): ReactElement {
-  const { way, passengers, preferred, open, now, Details, onToggle, onChoose } = props;
+  const { pairKey, passengers, preferred, open, now, Details, onToggle, onChoosePair, onChoose } = props;
+  const { key, stopPairs } = props.way;
+  const way = stopPairs?.find((pair) => pair.key === pairKey) ?? props.way;
   const { t } = useTranslation();
 
   const legs = legsOf(way);
   const journey = way.kind === "journey";
   const byClass = !journey && way.trips.length > 1;
-  const bookable = way.trips.some((trip) => hasRoom(trip, passengers));
+  const bookable = isBookable(way, passengers);
 
   const summary = (
     <>
@@ -89,7 +95,16 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
           ))}
         </Touchable>
       )}
-      <Touchable aria-expanded={open} style={styles.foot} onPress={() => onToggle(way.key)}>
+      {stopPairs && (
+        <StopChoices
+          pairs={stopPairs}
+          chosen={way}
+          open={pairKey !== undefined}
+          onOpen={() => onChoosePair(key, key)}
+          onChoose={(chosen) => onChoosePair(key, chosen)}
+        />
+      )}
+      <Touchable aria-expanded={open} style={styles.foot} onPress={() => onToggle(key)}>
         <View style={styles.fill}>
           {journey ? (
             <Note icon="ticket-outline" text={t("results.separateTickets")} />

@@ -21,6 +21,8 @@ export function WayList({ ways, traveller, Details, onChoose }: Props): ReactEle
   const { t } = useTranslation();
   // Kept here, since a card that scrolls far out of view is unmounted.
   const [openKeys, setOpenKeys] = useState<string[]>([]);
+  const [pairKeys, setPairKeys] = useState<Record<string, string>>({});
+  const choosePair = useCallback((key: string, pair: string) => setPairKeys((keys) => ({ ...keys, [key]: pair })), []);
   const toggle = useCallback((key: string) => setOpenKeys((keys) => toggled(keys, key)), []);
   // A callback that never changes spares the cards a redraw whenever the screen has one.
   const latestOnChoose = useRef(onChoose);
@@ -51,12 +53,14 @@ export function WayList({ ways, traveller, Details, onChoose }: Props): ReactEle
         ) : (
           <WayCard
             way={item}
+            pairKey={pairKeys[item.key]}
             passengers={traveller.passengers}
             preferred={item.trips.every((trip) => traveller.preferredOperatorIds.includes(trip.operatorId))}
             open={openKeys.includes(item.key)}
             now={traveller.now}
             Details={Details}
             onToggle={toggle}
+            onChoosePair={choosePair}
             onChoose={choose}
           />
         )

@@ -1,6 +1,6 @@
 import { at, aTrip } from "@/testing/trips";
 import { filterWays } from "../wayFilters";
-import { directWays, faresOf, journeyWays, sortWays, waitsOvernight } from "../ways";
+import { directWays, faresOf, journeyWays, onePerVehicle, sortWays, waitsOvernight } from "../ways";
 
 const ids = (ways) => ways.map((way) => way.trips.map((trip) => trip.id).join("+"));
 
@@ -14,6 +14,18 @@ describe("results", () => {
     const ways = directWays(train);
     expect(ids(ways)).toEqual(["standard+business"]);
     expect([1, 2].map((party) => faresOf(ways[0], party)[0].priceMinor)).toEqual([4000, 9000]);
+  });
+
+  it("fold a vehicle's stops in one city into one card, under the stop that most departures use", () => {
+    const stops = [
+      aTrip("suburb", { runId: "a", fromPlaceId: "suburb", departAt: at("08:50") }),
+      aTrip("central", { runId: "a" }),
+      aTrip("next"),
+    ];
+    const cards = onePerVehicle(directWays(stops), 1);
+    expect(ids(cards)).toEqual(["central", "next"]);
+    expect(ids(cards[0].stopPairs)).toEqual(["central", "suburb"]);
+    expect(cards[1].stopPairs).toBeUndefined();
   });
 
   it("sort by price within each currency, with full trips last", () => {

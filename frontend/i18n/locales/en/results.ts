@@ -75,4 +75,5 @@ export const results = {
     newSearch: "Change search",
   },
   perAdult: "Fares per adult",
+  otherStops: "Other boarding and drop-off points",
 };

@@ -77,4 +77,5 @@ export const results: typeof en = {
     newSearch: "Ubah pencarian",
   },
   perAdult: "Tarif per dewasa",
+  otherStops: "Titik naik dan turun lain",
 };

@@ -77,4 +77,5 @@ export const results: typeof en = {
     newSearch: "Tukar carian",
   },
   perAdult: "Tambang seorang dewasa",
+  otherStops: "Tempat naik dan turun lain",
 };

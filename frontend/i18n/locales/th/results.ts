@@ -77,4 +77,5 @@ export const results: typeof en = {
     newSearch: "แก้ไขการค้นหา",
   },
   perAdult: "ราคาต่อผู้ใหญ่ 1 คน",
+  otherStops: "จุดขึ้นและจุดลงอื่น",
 };

@@ -77,4 +77,5 @@ export const results: typeof en = {
     newSearch: "修改搜索",
   },
   perAdult: "票价按每位成人计",
+  otherStops: "其他上下车点",
 };
