@@ -29,7 +29,7 @@ const MARGIN = 44;
 const STEP = 4;
 const MAX_SCALE_LENGTH = 90;
 const DOT = 26;
-const LABEL = { height: 32, padding: 24, maxWidth: 180, narrowLetter: 7, wideLetter: 12.5 };
+const LABEL = { height: 32, padding: 24, narrowLetter: 7, wideLetter: 12.5 };
 
 function roundDistanceWithin(kilometres: number): number {
   const power = 10 ** Math.floor(Math.log10(kilometres));
@@ -42,7 +42,7 @@ function overlap(a: Box, b: Box): boolean {
 
 function labelWidth(title: string): number {
   const letters = [...title].map((letter) => (letter >= "\u2e80" ? LABEL.wideLetter : LABEL.narrowLetter));
-  return Math.min(LABEL.maxWidth, LABEL.padding + letters.reduce((total, width) => total + width, 0));
+  return letters.reduce((total, width) => total + width, LABEL.padding);
 }
 
 /** Where a leader line from the point meets the label: on the line between the centres of its two round ends. */
@@ -88,8 +88,9 @@ export function laySketch(pins: readonly Pin[], frame: Size): Sketch {
     { x: frame.width - 32, y: 0, width: 32, height: 40 },
     ...points.map(({ x, y }) => ({ x: x - DOT / 2, y: y - DOT / 2, width: DOT, height: DOT })),
   ];
+  // No label is wider than the room beside a pin in the middle.
   const placed = points.map((point) => {
-    const label = placeLabel(point, labelWidth(point.pin.title), frame, taken);
+    const label = placeLabel(point, Math.min(labelWidth(point.pin.title), frame.width / 2 - DOT), frame, taken);
     if (label) taken.push(label);
     return { ...point, label };
   });
