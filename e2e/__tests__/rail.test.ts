@@ -1,0 +1,114 @@
+import { getSeats, searchPlaces, searchTrips as listTrips } from "@ttb/core/api/catalogue";
+import { createHold } from "@ttb/core/api/booking";
+import { expect, it } from "vitest";
+import type { Phone } from "../support/phone";
+import {
+  chooseDeparture,
+  chooseSeats,
+  enterPassengers,
+  inDays,
+  openSignedIn,
+  payByCard,
+  searchTrips,
+} from "../support/steps";
+import { describeApp } from "../support/suite";
+
+const date = inDays(30);
+const withPassport = { passportExpiry: inDays(900) };
+
+async function payAndOpenTicket(phone: Phone) {
+  await payByCard(phone);
+  await phone.see("Booking confirmed");
+  await phone.tap("View ticket");
+  await phone.role("img", "Ticket QR code").waitFor();
+}
+
+describeApp("rail", {}, (app) => {
+  async function searchTrains(from: string, to: string) {
+    const phone = await app.newPhone();
+    await openSignedIn(phone);
+    await searchTrips(phone, { mode: "train", from, to, date });
+    return phone;
+  }
+
+  async function tripsBetween(...names: [string, string]) {
+    const found = names.map((q) => app.demo.api.call(searchPlaces, { query: { q, mode: "train" } }));
+    const [from, to] = (await Promise.all(found)).map(({ places }) => places[0].id);
+    return (await app.demo.api.call(listTrips, { query: { mode: "train", from, to, date } })).trips;
+  }
+
+  it("books Woodlands to Ipoh as two trains, paid in two currencies", async () => {
+    const phone = await searchTrains("Woodlands CIQ", "Ipoh");
+    await phone.see("Separate tickets, held together");
+    await chooseDeparture(phone, "Change at JB Sentral");
+    await chooseSeats(phone);
+    await enterPassengers(phone, [withPassport]);
+    await payByCard(phone);
+    await phone.tap("Continue in MYR");
+    await payByCard(phone);
+    await phone.see("Booking confirmed");
+
+    await phone.open("my-trips");
+    await phone.see("Woodlands CIQ → JB Sentral");
+    await phone.see("JB Sentral → Ipoh");
+  });
+
+  it("asks for a passport to Hat Yai, and shows the border and the change of clock on the ticket", async () => {
+    const phone = await searchTrains("KL Sentral", "Hat Yai");
+    await chooseDeparture(phone, "Passport needed");
+    await chooseSeats(phone);
+    await phone.field("Passport number").waitFor();
+    await enterPassengers(phone, [withPassport]);
+    await payAndOpenTicket(phone);
+    await phone.see("Immigration at Padang Besar");
+    await phone.see("Clocks go back 1 h");
+  });
+
+  it("books a lower berth from Kuala Lipis after midnight, and says which night", async () => {
+    const phone = await searchTrains("Kuala Lipis", "Tumpat");
+    const sleeper = phone.page.getByTestId("way").filter({ hasText: /Night of \w+ to \w+/ });
+    await phone.tap(phone.role("button", /^Lower berth/, sleeper));
+    await phone.tap(phone.role("checkbox", /^Seat .*, Lower, Free$/).first());
+    await phone.tap("Continue");
+    await enterPassengers(phone);
+    await phone.see(/Night of \w+ to \w+/);
+    await payAndOpenTicket(phone);
+    await phone.see(/Night of \w+ to \w+/);
+    await phone.see("Lower berth");
+  });
+
+  it("sells a full train with one change of seat, at the through fare", async () => {
+    const through = (await tripsBetween("KL Sentral", "Butterworth")).find((trip) => trip.fareClass === "Business");
+    const { seats } = await app.demo.api.call(getSeats, { params: { id: through.id } });
+    const parts = [await tripsBetween("KL Sentral", "Ipoh"), await tripsBetween("Ipoh", "Butterworth")].map((trips) =>
+      trips.find((trip) => trip.runId === through.runId && trip.fareClass === "Business"),
+    );
+    // Every seat is taken for one part of the way or the other.
+    for (const [index, { code }] of seats.entries()) {
+      const items = [{ itemType: "trip", itemId: parts[index % 2].id, seatCodes: [code] }];
+      await app.demo.api.call(createHold, { body: { items } });
+    }
+
+    const phone = await searchTrains("KL Sentral", "Butterworth");
+    await phone.tap(/one change of seat at Ipoh/);
+    await enterPassengers(phone);
+    await phone.see(`RM${(through.priceMinor / 100).toFixed(2)}`);
+    await payAndOpenTicket(phone);
+    await phone.see(/At Ipoh, move to \S+/);
+  });
+
+  it("lists a train once though it calls twice in Kuala Lumpur, and offers its other stop", async () => {
+    const trips = await tripsBetween("Kuala Lumpur", "Butterworth");
+    const trains = new Set(trips.map((trip) => trip.runId));
+    const phone = await searchTrains("Kuala Lumpur", "Butterworth");
+    await phone.see(`${trains.size} departures`);
+
+    const card = phone.page.getByTestId("way").first();
+    await phone.tap(phone.role("button", "Other boarding and drop-off points", card));
+    expect(await card.getByRole("radio", { checked: true }).innerText()).toContain("KL Sentral");
+    await phone.tap(phone.role("radio", /^Kuala Lumpur Old Station/, card));
+    await chooseDeparture(phone);
+    await phone.role("heading", "Choose your seat").waitFor();
+    await phone.see("Kuala Lumpur Old Station → Butterworth");
+  });
+});
