@@ -96,7 +96,7 @@ export const checkTicket = endpoint({
   }),
   response: z.object({
     valid: z.boolean(),
-    verdict: z.enum(["valid", "unknown", "cancelled", "other_run", "already_boarded"]),
+    verdict: z.enum(["valid", "unknown", "cancelled", "other_run", "past", "already_boarded"]),
     booking: bookingSchema.nullable(),
   }),
 });

@@ -110,6 +110,12 @@ describeOnBoth("the counter", (server) => {
     expect(await verdict(booking.ticketCode, { runId: trip.runId, board: true })).toBe("valid");
     expect(await verdict(booking.ticketCode)).toBe("already_boarded");
     expect((await user.send(cancelBooking, { params: booking })).code).toBe("not_refundable");
+
+    const old = await buy(user, places(trip));
+    await shop.sql(`UPDATE bookings SET sale = sale::jsonb || '{"endAt": "2020-01-01T10:00:00+08:00"}' WHERE id = $1`, [
+      old.id,
+    ]);
+    expect(await verdict(old.ticketCode)).toBe("past");
   });
 
   it("cancels a run with full refunds whatever the fare, and sells nothing more on it", async () => {
