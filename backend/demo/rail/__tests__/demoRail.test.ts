@@ -54,7 +54,7 @@ describeOn("embedded", "the demo's trains", (server) => {
     const sleeper = (await trains("ktmb-71300", "ktmb-86300")).filter((trip) => trip.serviceNumber === "26");
     const [seat, upper, lower] = sleeper.sort((a, b) => a.priceMinor - b.priceMinor);
     expect([seat, upper, lower].map((trip) => trip.fareClass)).toEqual(["Seat", "Upper berth", "Lower berth"]);
-    expect(clock(lower.departAt)).toMatch(/^0[0-4]/);
+    expect([clock(lower.departAt), clock(lower.arriveAt)]).toEqual(["03:15+08:00", "11:25+08:00"]);
     expect([lower.childPriceMinor, lower.seniorPriceMinor]).toEqual([
       lower.priceMinor / 2,
       lower.priceMinor - seat.priceMinor / 2,
