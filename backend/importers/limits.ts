@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
 
 export const FEED_LIMITS = {
   bytes: 95 * MEGABYTE,
@@ -13,6 +13,8 @@ export const SHEET_LIMITS = { bytes: 30 * MEGABYTE, unpackedBytes: 150 * MEGABYT
 export const PROFILE_BYTES = MEGABYTE;
 export const MOST_ZIP_ENTRIES = 1000;
 export const MOST_STOPS = 200;
+/** Comparing the calendars of a service costs the square of their count. */
+export const MOST_SCHEDULES = 400;
 export const MOST_SEATS = 3000;
 export const MOST_NAME_LENGTH = 200;
 export const MOST_SERVICE_DAYS = 7;

@@ -1,7 +1,7 @@
 import type { Snapshot } from "@/services/catalogue/snapshot";
 import { quoted, type Findings } from "./findings";
 import type { Reading } from "./job";
-import { describeSource, isMadeUp } from "./sources";
+import { describeSource, isMadeUp, isPlainFeed } from "./sources";
 
 /** A service is changed only from where it came. The demo's made-up ones give way, with a warning. */
 export function checkOwnership({ timetable, origins }: Reading, { network }: Snapshot, findings: Findings): void {
@@ -10,7 +10,7 @@ export function checkOwnership({ timetable, origins }: Reading, { network }: Sna
   const operatorIds = new Set(timetable.services.map(({ operatorId }) => operatorId));
   for (const { id, source, number, operator } of network.services.values()) {
     const isOurs = operatorIds.has(operator.id);
-    if (source === timetable.source) {
+    if (source === timetable.source || (isPlainFeed(source) && isPlainFeed(timetable.source))) {
       if (isOurs || timetable.replaces !== "source") continue;
       findings.warn(wholeFile, `This removes the services of ${quoted(operator.name)}, which the earlier feed had.`);
     } else if (isOurs) {

@@ -1,9 +1,11 @@
 import { TRIP_MODES } from "@ttb/core/schemas/common";
 import { foldName } from "@/services/catalogue/foldName";
 import { digest, operatorIdOf } from "@/services/catalogue/ids";
-import type { Network } from "@/services/catalogue/network";
+import type { LoadedService, Network } from "@/services/catalogue/network";
 
-/** Every service records its source, and a feed replaces all that has the same one. */
+type Agency = { name: string };
+
+/** Every service records its source, and is changed only from there. */
 export const SHEET_SOURCE = "sheet";
 const PROFILE = "profile:";
 const AGENCIES = "gtfs:";
@@ -12,22 +14,20 @@ export function profileSourceOf({ id }: { id: string }): string {
   return PROFILE + id;
 }
 
-/** A feed with no profile is known by its agencies. An edition that gains or loses one is still the same feed. */
-export function agenciesSourceOf(agencies: readonly { name: string }[], { byOperator }: Network): string {
-  const earlier = agencies
-    .flatMap(({ name }) => TRIP_MODES.flatMap((mode) => byOperator.get(operatorIdOf(name, mode)) ?? []))
-    .find(({ source }) => source.startsWith(AGENCIES));
-  return (
-    earlier?.source ??
-    AGENCIES +
-      digest(
-        agencies
-          .map(({ name }) => foldName(name))
-          .sort()
-          .join(),
-        8,
-      )
-  );
+/** A feed with no profile is known by its agencies. An edition that gains or loses one keeps its source, and so its stops' ids. */
+export function agenciesSourceOf(agencies: readonly Agency[], network: Network): string {
+  const names = agencies.map(({ name }) => foldName(name)).sort();
+  return earlierServicesOf(agencies, network)[0]?.source ?? AGENCIES + digest(names.join(), 8);
+}
+
+/** All that a feed with no profile replaces: what such feeds brought for the agencies that it names. */
+export function earlierServicesOf(agencies: readonly Agency[], { byOperator }: Network): LoadedService[] {
+  const operatorIds = new Set(agencies.flatMap(({ name }) => TRIP_MODES.map((mode) => operatorIdOf(name, mode))));
+  return [...operatorIds].flatMap((id) => byOperator.get(id) ?? []).filter(({ source }) => isPlainFeed(source));
+}
+
+export function isPlainFeed(source: string): boolean {
+  return source.startsWith(AGENCIES);
 }
 
 /** What the ids of a feed's places start with. */
@@ -41,6 +41,6 @@ export function isMadeUp(source: string): boolean {
 
 export function describeSource(source: string): string {
   if (source.startsWith(PROFILE)) return `the feed with the profile ${placePrefixOf(source)}`;
-  if (source.startsWith(AGENCIES)) return "a feed with no profile";
+  if (isPlainFeed(source)) return "a feed with no profile";
   return isMadeUp(source) ? "the demo" : "a timetable sheet";
 }

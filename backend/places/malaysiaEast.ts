@@ -18,7 +18,7 @@ export const MALAYSIA_EAST = region("MY", "Asia/Kuala_Lumpur", [
   city("Maran", 3.586, 102.773, 20, { zh: "马兰" }),
   city("Muadzam Shah", 3.057, 103.085, 20, { zh: "姆阿占沙" }),
   city("Kuantan", 3.808, 103.326, 550, { zh: "关丹", th: "กวนตัน" }),
-    terminal("Terminal Sentral Kuantan", 3.826, 103.29, 90, { zh: "关丹中央车站" }, "TSK"),
+    terminal("Terminal Sentral Kuantan", 3.826, 103.29, 90, { zh: "关丹中央车站" }, "TSK", "Kuantan Sentral"),
   city("Pekan", 3.492, 103.39, 35, { zh: "北根", th: "เปอกัน" }),
   city("Kuala Rompin", 2.806, 103.487, 20, { zh: "云冰" }, "Rompin"),
     jetty("Tanjung Gemok Jetty", 2.659, 103.619, 15, { zh: "丹绒哥莫码头", ms: "Jeti Tanjung Gemok" }),

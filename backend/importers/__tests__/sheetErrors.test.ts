@@ -12,6 +12,7 @@ const FAULTS = [
   ["a misspelt place", { to: "Sungai Nibung" }, "to", "Did you mean Sungai Nibong"],
   ["a time that does not exist", { departs: "11:75" }, "departs", "not a time"],
   ["a time with one decimal", { departs: "11.3" }, "departs", "not a time"],
+  ["a time in another zone than its stop", { departs: "10.25 WIB" }, "departs", "own clock: 11:25"],
   ["a date that does not exist", { valid_to: "2031-02-29" }, "valid_to", "not a date"],
   ["dates in the wrong order", { valid_to: "2024-01-01" }, "valid_to", "before valid_from"],
   ["weekends, which differ by state", { days: "weekends" }, "days", "Fri Sat Sun"],

@@ -87,6 +87,35 @@ describeOnBoth("selling from a sheet", (server) => {
     expect([await departure(7), await departure(8)]).toEqual(["08:00+08:00", "08:30+08:00"]);
   });
 
+  it("carries terms and holidays that are written once to a service's other periods", async () => {
+    const [saturday, wednesday] = [next("saturday"), next("wednesday")];
+    const blank = { cancel_policy: "-", except: "" };
+    await load("Papa", [
+      { days: "Mon-Fri", amenities: "wifi", boarding: "counter", except: `${saturday}, ${wednesday}` },
+      { ...blank, days: "Sat Sun" },
+      { ...blank, valid_from: wednesday, valid_to: wednesday, departs: "07:00" },
+    ]);
+    const on = (date) => tripsOf("Papa", TBS, "my-ipoh", date);
+    expect(await on(next("sunday"))).toMatchObject([{ cancelPolicy: "full", amenities: ["wifi"] }]);
+    expect(await on(saturday)).toEqual([]);
+    expect((await on(wednesday)).map((trip) => clock(trip.departAt))).toEqual(["07:00+08:00"]);
+
+    const unclear = await load("Papa", [
+      { days: "Mon" },
+      { days: "Tue", cancel_policy: "none" },
+      { ...blank, days: "Wed" },
+    ]);
+    expect(unclear.errors).toMatchObject([{ row: 4, column: "cancel_policy" }]);
+  });
+
+  it("doubts an afternoon that lost its PM, and the template's example", async () => {
+    const { warnings } = await load("Example Express", [{ departs: "10.00", arrives: "1.10" }], { dryRun: true });
+    expect(warnings.map(({ message }) => message)).toEqual([
+      expect.stringContaining("PM missing"),
+      expect.stringContaining("template's example"),
+    ]);
+  });
+
   it("adds a stop that one row defines and another names, and never moves a known one", async () => {
     const stop = { to: "Dataran Baru", to_city: "Ipoh", to_lat: "4,61", to_lng: "101.1" };
     const known = { service: "X", from_city: "KL", from_lat: "3.2", from_lng: "101.6" };

@@ -1,8 +1,8 @@
 import { shiftDate } from "@ttb/core/rules/time";
 import type { Calendar } from "@/services/catalogue/timetable";
+import { groupBy } from "@/utils/collections";
 import { entryOf } from "@/utils/entryOf";
 import { lastDateOf, sharedDate } from "../calendars";
-import { groupBy } from "../collections";
 import { listed, quoted, type Findings } from "../findings";
 import type { Profile } from "../profile/schema";
 import type { Feed } from "./feed";

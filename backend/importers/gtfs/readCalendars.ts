@@ -1,7 +1,7 @@
 import { dayNumberOf } from "@ttb/core/rules/time";
 import type { Calendar } from "@/services/catalogue/timetable";
+import { groupBy } from "@/utils/collections";
 import { entryOf } from "@/utils/entryOf";
-import { groupBy } from "../collections";
 import type { FeedTrip } from "./feed";
 import type { FeedTables } from "./tables";
 import { date, whole } from "./values";

@@ -8,6 +8,7 @@ import { agenciesSourceOf, profileSourceOf } from "../sources";
 import { feedTimetable } from "./feedTimetable";
 import { extendCalendars } from "./readCalendars";
 import { readFeed } from "./readFeed";
+import { replacingAgencies } from "./replacingAgencies";
 import { FeedTables } from "./tables";
 
 export interface GtfsInput {
@@ -41,10 +42,11 @@ export async function readGtfs(input: GtfsInput, job: ImportJob): Promise<Readin
   if (!profile || job.findings.failed) return undefined;
 
   if (extendUntil) extendCalendars(feed.trips, extendUntil);
-  const isPlain = named === "basic";
-  if (isPlain) {
-    job.findings.warn({ file: file.name }, "With no profile, seats are indicative, as are fares that the feed lacks.");
-  }
-  const source = isPlain ? agenciesSourceOf(feed.agencies, catalogue.network) : profileSourceOf(profile);
-  return feedTimetable(feed, { profile, source, known: catalogue.places, today: todayIn(feed.timeZone) }, job);
+  const rules = { profile, known: catalogue.places, today: todayIn(feed.timeZone) };
+  if (named !== "basic") return feedTimetable(feed, { ...rules, source: profileSourceOf(profile) }, job);
+
+  job.findings.warn({ file: file.name }, "With no profile, seats are indicative, as are fares that the feed lacks.");
+  const source = agenciesSourceOf(feed.agencies, catalogue.network);
+  const reading = await feedTimetable(feed, { ...rules, source }, job);
+  return { ...reading, timetable: replacingAgencies(reading.timetable, feed.agencies, catalogue, job.findings) };
 }

@@ -1,6 +1,7 @@
 import { serviceIdOf } from "@/services/catalogue/ids";
 import type { Schedule, Service } from "@/services/catalogue/timetable";
 import { sharedDate } from "../calendars";
+import { MOST_SCHEDULES } from "../limits";
 import type { FeedTrip } from "./feed";
 
 export interface Departure {
@@ -8,9 +9,6 @@ export interface Departure {
   operatorId: string;
   schedule: Schedule;
 }
-
-/** Comparing calendars costs the square of their count, and a number used more often than this names a line. */
-const MOST_SCHEDULES = 400;
 
 /**
  * The services of the departures that share an operator and a number. Where they never run on the same day they are
@@ -22,6 +20,7 @@ export function servicesOf(departures: readonly Departure[]): { service: Service
     const schedules = parts.map(({ schedule }) => schedule);
     return { trip, service: { id: serviceIdOf(operatorId, key), operatorId, number: trip.number, schedules } };
   };
+  // A number that is used more often than this names a line.
   const isOneVehicle =
     departures.length <= MOST_SCHEDULES &&
     departures.every(

@@ -5,14 +5,14 @@ import { foldName } from "@/services/catalogue/foldName";
 import { digest } from "@/services/catalogue/ids";
 import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
 import type { CataloguePlace } from "@/services/catalogue/timetable";
+import { groupBy, leastBy } from "@/utils/collections";
 import { entryOf } from "@/utils/entryOf";
-import { groupBy, leastBy } from "../collections";
 import { SMALL_STOP_WEIGHT, STOP_TYPES } from "../placeTypes";
 import type { Profile, ProfileStation } from "../profile/schema";
 import { stationOf, type FeedStop } from "./feed";
 
 const CITY_REACH_KM = 25;
-const SAME_STOP_KM = 1.5;
+export const SAME_STOP_KM = 1.5;
 /** The code that ISO 3166 leaves free, for a stop out at sea. */
 const NO_COUNTRY = "ZZ";
 

@@ -22,3 +22,22 @@ export function agreed<C extends Column & keyof SheetRow>(
   }
   return first[column];
 }
+
+/** Where a period's own rows all leave the cell empty, it follows the service's other periods, which must then agree. */
+export function agreedOrInherited<C extends Column & keyof SheetRow>(
+  own: readonly SheetRow[],
+  everyPeriod: readonly SheetRow[],
+  column: C,
+  sharedBy: string,
+  findings: Findings,
+): SheetRow[C] | undefined {
+  const value = agreed(own, column, sharedBy, findings);
+  if (value !== undefined) return value;
+  const [first, ...rest] = everyPeriod.filter((row) => row[column] !== undefined);
+  const rival = rest.find((row) => !isDeepStrictEqual(row[column], first![column]));
+  if (rival) {
+    const fault = `${column} is empty, and rows ${first!.row} and ${rival.row} of the same ${sharedBy} differ`;
+    findings.error(positionOf(own[0]!, column), `${fault}. Fill it in.`);
+  }
+  return first?.[column];
+}

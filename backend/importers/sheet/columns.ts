@@ -14,6 +14,9 @@ export const OPTIONAL_COLUMNS = [
   "from_city", "from_lat", "from_lng", "to_city", "to_lat", "to_lng",
 ] as const;
 
+/** The operator of the template's rows. */
+export const EXAMPLE_OPERATOR = "Example Express";
+
 export type Column = (typeof REQUIRED_COLUMNS)[number] | (typeof OPTIONAL_COLUMNS)[number];
 
 /** A number is a workbook's number cell. Everything in a CSV file is text. */

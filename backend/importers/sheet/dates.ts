@@ -17,16 +17,23 @@ function namesOf(part: "month" | "weekday", dates: Date[]): Map<string, number> 
 const MONTHS = namesOf(
   "month",
   Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2024, month))),
-);
+).set("agt", 7);
 // 1 January 2024 was a Monday.
 const WEEKDAYS = namesOf(
   "weekday",
   Array.from({ length: 7 }, (_, day) => new Date(Date.UTC(2024, 0, day + 1))),
 )
   .set("tues", 1)
+  .set("weds", 2)
   .set("thur", 3)
-  .set("thurs", 3);
-const DAILY = new Set(["daily", "every day", "harian", "setiap hari", "ทุกวัน", "每天", "每日"].map(foldName));
+  .set("thurs", 3)
+  .set("星期天", 6);
+for (const [day, initial] of ["จ", "อ", "พ", "พฤ", "ศ", "ส", "อา"].entries()) WEEKDAYS.set(initial, day);
+const DAILY = new Set(
+  ["daily", "every day", "harian", "setiap hari", "tiap hari", "ทุกวัน", "每天", "每日"].map(foldName),
+);
+const THROUGH = / (?:to|thru|hingga|sampai|s\/d|s\.?d\.?) | ?(?:[-~至到]|ถึง) ?/gi;
+const AND = /(?: and | dan |และ|[ ,;/&+|、])+/i;
 
 const MIDNIGHT = /[ T](00?:00(:00)?(\.0+)?Z?|12:00(:00)? AM)$/i;
 const YEAR_FIRST = /^(\d{4})(?:[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)日?|(\d\d)(\d\d))$/;
@@ -44,7 +51,9 @@ function dateOf(yearText: string, month: number, day: number): string | undefine
 
 /** What a date means if the day comes first, and if the month does. */
 function readingsOf(cell: Cell): Record<DateOrder, string | undefined> {
-  const text = String(cell).replace(MIDNIGHT, "");
+  const text = String(cell)
+    .replace(MIDNIGHT, "")
+    .replace(/พ\.ศ\. ?/, "");
   const [, first, second, year] = YEAR_LAST.exec(text) ?? [];
   if (year)
     return { dmy: dateOf(year, Number(second), Number(first)), mdy: dateOf(year, Number(first), Number(second)) };
@@ -81,11 +90,11 @@ export function readDate(cell: Cell, order: DateOrder | undefined): string {
   throw new BadValue(`${quoted(cell)} has the ${own} first, where the others have the ${others}. Write ${dmy ?? mdy}.`);
 }
 
-/** The dates of a list. A comma before a bare year, as in "Jan 6, 2027", is part of its date. */
+/** The dates of a list. A comma before a bare year or after a weekday, as in "Wed, Jan 6, 2027", is part of its date. */
 export function splitDates(cell: Cell): string[] {
   return String(cell)
     .replace(MIDNIGHT, "")
-    .split(/[;|、]|,(?! ?\d{4}(?:$|[,;| ]))|(?<=\d{4}|[-/.]\d\d?) (?=\d)/)
+    .split(/[;|、&]|(?<!\p{L}),(?! ?\d{4}(?:$|[,;| ]))|(?<=日),|(?<=\d{4}|[-/.]\d\d?) (?=\d)/u)
     .map((date) => date.trim())
     .filter(Boolean);
 }
@@ -94,7 +103,7 @@ export function splitDates(cell: Cell): string[] {
 export function readDays(cell: Cell): number {
   const text = String(cell);
   if (DAILY.has(foldName(text))) return EVERY_DAY;
-  const parts = text.replace(/ ?- ?| to |ถึง|至/gi, "-").split(/(?: and |[ ,;/&+|、])+/i);
+  const parts = text.replace(THROUGH, "-").split(AND);
   let days = 0;
   for (const part of parts.filter(Boolean)) {
     // Thai writes its days with or without the word for "day".

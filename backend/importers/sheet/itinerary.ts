@@ -1,8 +1,8 @@
 import { kilometresBetween } from "@ttb/core/rules/places";
 import type { CataloguePlace, PatternStop } from "@/services/catalogue/timetable";
 import { offsetAt } from "@/services/catalogue/zones";
+import { leastBy } from "@/utils/collections";
 import { entryOf } from "@/utils/entryOf";
-import { leastBy } from "../collections";
 import { quoted, type Findings, type Position } from "../findings";
 import { MOST_STOPS } from "../limits";
 import type { SheetRow } from "./readRows";
@@ -13,6 +13,8 @@ const DAY = 1440;
 const LONG_WAIT = 6 * 60;
 const LONG_HOP = 20 * 60;
 const FASTEST_KMH = 400;
+/** As the crow flies. A hop of over twelve hours that is slower has likely lost its PM. */
+const SLOWEST_KMH = 20;
 
 type TimeColumn = "arrives" | "departs";
 
@@ -87,7 +89,14 @@ function stopsOf(rows: readonly SheetRow[], findings: Findings): Stop[] {
       offset: offsetAt(place.timeZone, firstDay),
       after: new Set<Stop>(),
     }));
-    const { minutes, day } = row[column];
+    const { minutes, day, offset = stop.offset } = row[column];
+    if (offset !== stop.offset) {
+      const local = clockOf(minutes + DAY + stop.offset - offset);
+      findings.error(
+        positionOf(row, column),
+        `${place.name} is in another zone. Write the time on its own clock: ${local}.`,
+      );
+    }
     const earlier = (stop[column] ??= { minutes, day, row, column });
     earlier.day ??= day;
     if (earlier.minutes !== minutes || (day ?? earlier.day) !== earlier.day) {
@@ -149,6 +158,8 @@ function checkTimes(visits: readonly Visit[], findings: Findings): void {
     const reached = (stop.arrives ?? stop.departs)!;
     const [hop, here, there] = [arrive - previous.depart, stop.place.name, previous.stop.place.name];
     const service = quoted(reached.row.service);
+    const km = kilometresBetween(previous.stop.place, stop.place);
+    const isSlow = hop > LONG_HOP || (hop > DAY / 2 && km < (SLOWEST_KMH * hop) / 60);
     if (isBackward(visit, index, visits)) {
       const moment = hop < 0 ? reached : stop.departs!;
       findings.error(
@@ -160,12 +171,12 @@ function checkTimes(visits: readonly Visit[], findings: Findings): void {
         at(reached),
         `It reaches ${here} at the moment that it leaves ${there}. Correct a time, or add +1.`,
       );
-    } else if (kilometresBetween(previous.stop.place, stop.place) > (FASTEST_KMH * (hop + 5)) / 60) {
+    } else if (km > (FASTEST_KMH * (hop + 5)) / 60) {
       findings.warn(at(reached), `${service} takes only ${durationOf(hop)} from ${there} to ${here}. Is a +1 missing?`);
-    } else if (hop > LONG_HOP && reached.day === undefined) {
+    } else if (isSlow && reached.day === undefined) {
       findings.warn(
         at(reached),
-        `${service} takes ${durationOf(hop)} from ${there} to ${here}. If that is right, add +1.`,
+        `${service} takes ${durationOf(hop)} from ${there} to ${here}. Is a PM missing? If it is right, add +1.`,
       );
     }
     if (depart - arrive > LONG_WAIT && stop.departs!.day === undefined) {

@@ -2,8 +2,9 @@ import type { Operator } from "@ttb/core/schemas/operator";
 import { distance } from "fastest-levenshtein";
 import { foldName } from "@/services/catalogue/foldName";
 import type { Snapshot } from "@/services/catalogue/snapshot";
-import { groupBy, leastBy } from "../collections";
+import { groupBy, leastBy } from "@/utils/collections";
 import { quoted, type Findings } from "../findings";
+import { EXAMPLE_OPERATOR } from "./columns";
 import type { SheetRow } from "./readRows";
 
 const SLIP = 2;
@@ -14,6 +15,8 @@ export function operatorOf(id: string, rows: readonly SheetRow[], catalogue: Sna
   const known = catalogue.operators.get(id);
   const sameTerms = groupBy(rows, (row) => `${row.cancel_policy} ${row.cancel_cutoff_hours}`).values();
   const [usual] = leastBy(sameTerms, (group) => (group[0]!.cancel_policy ? -group.length : 0))!;
+  if (first.operator === EXAMPLE_OPERATOR)
+    findings.warn(first, "This is the template's example, and goes on sale too.");
   if (!known) warnOfNamesake(first, catalogue, findings);
   else if (known.name !== first.operator) {
     findings.warn(first, `${quoted(first.operator)} is taken for the operator ${quoted(known.name)}.`);

@@ -7,8 +7,10 @@ import type { CellReader } from "./values";
 /** A year of dates fits. */
 const LONGEST_LIST = 5000;
 
+/** A lone dash is how people write an empty cell. */
 export function cellAt({ cells, columns }: GridRow, column: Column): Cell {
-  return cells[columns.get(column) ?? -1] ?? "";
+  const cell = cells[columns.get(column) ?? -1] ?? "";
+  return cell === "-" ? "" : cell;
 }
 
 export function positionOf({ file, row }: Position, column: Column): Position {

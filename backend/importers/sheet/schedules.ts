@@ -1,63 +1,39 @@
 import { foldName } from "@/services/catalogue/foldName";
 import { digest } from "@/services/catalogue/ids";
 import { seatingOf } from "@/services/catalogue/seating";
-import {
-  DEFAULT_SALES,
-  type Calendar,
-  type Fare,
-  type Schedule,
-  type TravelClass,
-} from "@/services/catalogue/timetable";
-import { sharedDate } from "../calendars";
-import { groupBy } from "../collections";
-import { quoted, type Findings } from "../findings";
-import { agreed } from "./agreement";
+import { DEFAULT_SALES, type Fare, type Schedule, type TravelClass } from "@/services/catalogue/timetable";
+import { groupBy } from "@/utils/collections";
+import type { Findings } from "../findings";
+import { agreed, agreedOrInherited } from "./agreement";
 import { itineraryOf } from "./itinerary";
+import { periodsOf, type Period } from "./periods";
 import type { SheetRow } from "./readRows";
 import { positionOf } from "./rowReader";
 import { DEFAULT_BOARDING } from "./values";
 
-const MOST_SCHEDULES = 400;
 const MOST_CLASSES = 10;
 
-/** A service has one schedule for each set of days and dates among its rows. No two may cover the same day. */
-export function schedulesOf(rows: readonly SheetRow[], findings: Findings): Schedule[] {
-  const groups = [...groupBy(rows, (row) => `${row.valid_from} ${row.valid_to} ${row.days}`)];
-  if (groups.length > MOST_SCHEDULES) {
-    findings.error(positionOf(rows[0]!, "service"), `It has over ${MOST_SCHEDULES} different sets of days and dates.`);
-    return [];
-  }
-  const dated: { key: string; own: SheetRow[]; calendar: Calendar }[] = [];
-  for (const [key, own] of groups) {
-    const first = own[0]!;
-    const removed = agreed(own, "except", "service and dates", findings) ?? [];
-    const calendar = { weekdays: first.days, from: first.valid_from, to: first.valid_to, added: [], removed };
-    const rival = dated.find((other) => sharedDate(other.calendar, calendar));
-    if (!sharedDate(calendar, calendar)) {
-      findings.error(positionOf(first, "days"), "None of these days falls between valid_from and valid_to.");
-    } else if (rival) {
-      const other = rival.own[0]!;
-      const column = (["days", "valid_from"] as const).find((name) => first[name] !== other[name]) ?? "valid_to";
-      const fault = `This row and row ${other.row} both run ${quoted(first.service)} on ${sharedDate(rival.calendar, calendar)}, with different days or dates`;
-      findings.error(positionOf(first, column), `${fault}. Make them agree, or end one before the other starts.`);
-    } else dated.push({ key, own, calendar });
-  }
-  dated.sort((a, b) => (a.key < b.key ? -1 : 1));
-  return dated.flatMap(({ own, calendar }) => scheduleOf(own, calendar, findings) ?? []);
+/** One for each period of a service. */
+export function schedulesOf(serviceRows: readonly SheetRow[], findings: Findings): Schedule[] {
+  return periodsOf(serviceRows, findings).flatMap((period) => scheduleOf(period, serviceRows, findings) ?? []);
 }
 
-function scheduleOf(rows: readonly SheetRow[], calendar: Calendar, findings: Findings): Schedule | undefined {
+function scheduleOf(
+  { rows, calendar }: Period,
+  serviceRows: readonly SheetRow[],
+  findings: Findings,
+): Schedule | undefined {
   const byClass = [...groupBy(rows, (row) => foldName(row.class))].sort(([a], [b]) => (a < b ? -1 : 1));
   if (byClass.length > MOST_CLASSES) {
     findings.error(positionOf(rows[0]!, "class"), `The service has over ${MOST_CLASSES} classes.`);
     return undefined;
   }
   const classRows = byClass.map(([, own]) => own);
-  const classes = classesOf(classRows, findings);
+  const classes = classesOf(classRows, serviceRows, findings);
   const terms = {
-    cancelPolicy: agreed(rows, "cancel_policy", "service", findings) ?? "none",
-    cancelCutoffHours: agreed(rows, "cancel_cutoff_hours", "service", findings) ?? 0,
-    boarding: agreed(rows, "boarding", "service", findings) ?? DEFAULT_BOARDING,
+    cancelPolicy: agreedOrInherited(rows, serviceRows, "cancel_policy", "service", findings) ?? "none",
+    cancelCutoffHours: agreedOrInherited(rows, serviceRows, "cancel_cutoff_hours", "service", findings) ?? 0,
+    boarding: agreedOrInherited(rows, serviceRows, "boarding", "service", findings) ?? DEFAULT_BOARDING,
   };
   const itinerary = itineraryOf(rows, findings);
   if (!itinerary) return undefined;
@@ -92,13 +68,18 @@ function scheduleOf(rows: readonly SheetRow[], calendar: Calendar, findings: Fin
   return { pattern, start, calendar };
 }
 
-function classesOf(classRows: readonly SheetRow[][], findings: Findings): TravelClass[] {
+function classesOf(
+  classRows: readonly SheetRow[][],
+  serviceRows: readonly SheetRow[],
+  findings: Findings,
+): TravelClass[] {
   const seated = classRows.flatMap(([first]) => (first!.layout === "unseated" ? [] : first!.class));
   return classRows.map((own) => {
     const name = own[0]!.class;
     const layout = agreed(own, "layout", "service and class", findings);
     const seats = agreed(own, "seats", "service and class", findings);
-    const amenities = agreed(own, "amenities", "service and class", findings) ?? [];
+    const sameClass = serviceRows.filter((row) => row.amenities && foldName(row.class) === foldName(name));
+    const amenities = agreedOrInherited(own, sameClass, "amenities", "service and class", findings) ?? [];
     const seating = seatingOf(layout, seats, seated.length > 1 ? { coach: prefixOf(name, seated) } : {});
     return { name, layout, amenities, seating };
   });

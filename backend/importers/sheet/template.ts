@@ -1,12 +1,12 @@
 import Papa from "papaparse";
-import { OPTIONAL_COLUMNS, REQUIRED_COLUMNS, type Column } from "./columns";
+import { EXAMPLE_OPERATOR, OPTIONAL_COLUMNS, REQUIRED_COLUMNS, type Column } from "./columns";
 
 const COLUMNS = [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS];
 
 /** One coach with a stop on the way, for the clerk to overwrite. */
 function exampleRows(year: number): string[][] {
   const coach: Partial<Record<Column, string>> = {
-    operator: "Example Express",
+    operator: EXAMPLE_OPERATOR,
     service: "EX1",
     days: "daily",
     valid_from: `${year}-01-01`,

@@ -7,22 +7,35 @@ export interface ClockTime {
   minutes: number;
   /** Days after the service's first departure, where the sheet says so. */
   day?: number;
+  /** Minutes ahead of UTC, where the sheet names a zone. */
+  offset?: number;
 }
 
-const TIME = /^(\d{1,2})(?:[:.h]?(\d\d)(?::00)?)?(am|pm|a\.m\.|p\.m\.|hrs?|น\.?)?(?:\(?\+(\d)(?:d|days?)?\)?)?$/;
+/** The hour at which the twelve that a word covers begin. Besides English, Malay and Indonesian. */
+const HALF_DAYS = new Map(
+  Object.entries({ am: 0, pagi: 0, siang: 10, tengahhari: 10, pm: 12, petang: 12, sore: 12, malam: 18 }),
+);
+const ZONES = new Map(Object.entries({ wib: 7 * 60, wita: 8 * 60, wit: 9 * 60 }));
+const FILLERS = new Set(["", "hr", "hrs", "น"]);
+
+const TIME = /^(\d{1,2})(?:[:.h]?(\d\d)(?::00)?)?(\p{L}[\p{L}.]*)?(?:\(?\+(\d)(?:d|days?)?\)?)?$/u;
 
 export function readTime(cell: Cell): ClockTime {
   const [, hourText, minuteText, suffix = "", dayText] = TIME.exec(textOf(cell)) ?? [];
-  const [isTwelveHour, minute] = [/^[ap]/.test(suffix), Number(minuteText ?? 0)];
+  const [word, minute] = [suffix.replaceAll(".", ""), Number(minuteText ?? 0)];
+  const halfDay = HALF_DAYS.get(word);
   let hour = Number(hourText);
-  const fits = isTwelveHour ? hour >= 1 && hour <= 12 : minuteText !== undefined && hour < (dayText ? 24 : 48);
+  const fits =
+    halfDay === undefined
+      ? (ZONES.has(word) || FILLERS.has(word)) && minuteText !== undefined && hour < (dayText ? 24 : 48)
+      : hour >= 1 && hour <= 12;
   if (!fits || minute > 59) {
     throw new BadValue(`${quoted(cell)} is not a time. Write it like 08:30, 8:30 PM, or 05:30+1 for the next day.`);
   }
-  if (isTwelveHour) hour = (hour % 12) + (suffix.startsWith("p") ? 12 : 0);
+  if (halfDay !== undefined) hour = (halfDay + ((hour + 24 - halfDay) % 12)) % 24;
   const day = dayText ? Number(dayText) : hour >= 24 ? 1 : undefined;
   if (day && day >= MOST_SERVICE_DAYS) throw new BadValue(`A service may last ${MOST_SERVICE_DAYS} days at most.`);
-  return { minutes: (hour % 24) * 60 + minute, day };
+  return { minutes: (hour % 24) * 60 + minute, day, offset: ZONES.get(word) };
 }
 
 /** Typed as 8.30, a time becomes the number 8.3. Below 1 it could as well be a fraction of a day, and is refused. */

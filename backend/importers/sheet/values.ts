@@ -62,7 +62,7 @@ export function degrees(most: number): CellReader<number> {
 export function readLayout(cell: Cell): Layout {
   const layout = String(cell)
     .toLowerCase()
-    .replace(/ ?\+ ?/, "+")
+    .replace(/(?<=^\d) ?[-+x] ?/, "+")
     .replace(/ ?double([ -]?deck(er)?)?$/, " double");
   if (isLayout(layout)) return layout;
   throw new BadValue(`${quoted(cell)} is not a layout. Write one of ${LAYOUTS.join(", ")}.`);

@@ -1,7 +1,7 @@
 import type { CarListing, TourListing } from "@ttb/core/schemas/listing";
 import type { Db } from "@/db/database";
 import { selectListings } from "@/db/rentals/listings";
-import { entryOf } from "@/utils/entryOf";
+import { groupBy } from "@/utils/collections";
 
 /** The car offers and tours on sale. */
 export interface Stock {
@@ -19,10 +19,4 @@ export async function loadStock(db: Db): Promise<Stock> {
     tours: new Map(tours.map((tour) => [tour.id, tour])),
     served: { car: groupBy(cars, (car) => car.pickupPlaceId), tour: groupBy(tours, (tour) => tour.cityPlaceId) },
   };
-}
-
-function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) entryOf(groups, keyOf(item), () => []).push(item);
-  return groups;
 }

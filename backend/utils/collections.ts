@@ -1,4 +1,4 @@
-import { entryOf } from "@/utils/entryOf";
+import { entryOf } from "./entryOf";
 
 export function groupBy<K, V>(items: Iterable<V>, keyOf: (item: V) => K): Map<K, V[]> {
   const groups = new Map<K, V[]>();

@@ -1,0 +1,61 @@
+import { kilometresBetween } from "@ttb/core/rules/places";
+import type { LoadedService } from "@/services/catalogue/network";
+import type { PlaceDirectory } from "@/services/catalogue/placeDirectory";
+import type { Snapshot } from "@/services/catalogue/snapshot";
+import type { CataloguePlace, Timetable } from "@/services/catalogue/timetable";
+import { quoted, type Findings } from "../findings";
+import { earlierServicesOf } from "../sources";
+import type { FeedAgency } from "./feed";
+import { SAME_STOP_KM } from "./stopPlaces";
+
+/** Narrows a feed with no profile to the agencies that it names. Others of its earlier edition stay. */
+export function replacingAgencies(
+  timetable: Timetable,
+  agencies: readonly FeedAgency[],
+  { network, places }: Snapshot,
+  findings: Findings,
+): Timetable {
+  const replaced = new Set(earlierServicesOf(agencies, network));
+  const others = [...network.services.values()].filter((old) => !replaced.has(old));
+  for (const { operator } of others.filter(({ source }) => source === timetable.source)) {
+    const advice = "To remove them, list it in agency.txt with no routes";
+    findings.warn(
+      { file: "agency.txt" },
+      `The earlier feed's services of ${quoted(operator.name)} stay on sale. ${advice}.`,
+    );
+  }
+  checkReusedIds(timetable.places, places, others, findings);
+
+  const kept = new Set(timetable.services.map(({ id }) => id));
+  // A service with no schedules is removed.
+  const dropped = [...replaced].flatMap(({ id, operatorId, number }) =>
+    kept.has(id) ? [] : { id, operatorId, number, schedules: [] },
+  );
+  return { ...timetable, replaces: "named", services: [...timetable.services, ...dropped] };
+}
+
+/** A stop_id that now means another stop would take along the services that still call at the old one. */
+function checkReusedIds(
+  places: readonly CataloguePlace[],
+  known: PlaceDirectory,
+  others: readonly LoadedService[],
+  findings: Findings,
+): void {
+  const reused = new Map(
+    places.flatMap((place) => {
+      const old = known.get(place.id);
+      return old && old.name !== place.name && kilometresBetween(old, place) > SAME_STOP_KM ? [[place.id, place]] : [];
+    }),
+  );
+  if (reused.size === 0) return;
+  for (const { operator, workings } of others) {
+    for (const { placeId } of workings.flatMap(({ pattern }) => pattern.stops)) {
+      const place = reused.get(placeId);
+      if (!place) continue;
+      reused.delete(placeId);
+      const fault = `${quoted(place.name)} has the id that the earlier feed gave to ${quoted(known.require(placeId).name)}`;
+      const at = { file: "stops.txt", column: "stop_id" };
+      findings.error(at, `${fault}, where ${quoted(operator.name)} still calls. Give it another id.`);
+    }
+  }
+}
