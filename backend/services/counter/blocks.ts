@@ -16,6 +16,7 @@ import { describeRuns, unknownRun, wholeSpan } from "./runs";
 interface Target {
   span: Span;
   occupancy: RunOccupancy;
+  candidates: readonly string[];
   /** As many of the chosen units as were asked for, from those that pass the test; null if too few do. */
   pick(test: (unit: string) => boolean): string[] | null;
 }
@@ -25,12 +26,12 @@ export function blockSeats(
   runId: string,
   choice: SeatChoice & { note?: string },
 ): Promise<CounterRun> {
-  return changeRun(context, runId, choice, async (transaction, { span, occupancy, pick }) => {
+  return changeRun(context, runId, choice, async (transaction, { span, occupancy, candidates, pick }) => {
     if (occupancy.cancelled) throw new Problem("sales_closed", "This run is cancelled.");
     const taken = takenUntil(occupancy, span);
     const units = pick((unit) => !taken.has(unit));
     if (!units) {
-      const takenSeats = choice.seatCodes?.filter((code) => taken.has(code));
+      const takenSeats = choice.seatCodes && candidates.filter((code) => taken.has(code));
       throw new Problem("seat_taken", "Some are sold, held or blocked already. Nothing was blocked.", { takenSeats });
     }
     await deleteLapsedClaims(transaction, [runId]);
@@ -72,7 +73,7 @@ async function changeRun(
     await lockRuns(transaction, [[runId]]);
     const { occupancy, catalogueVersion } = await readLockedRun(transaction, runId);
     if (catalogueVersion !== version) throw new Problem("conflict", "The timetable has just changed. Try again.");
-    await change(transaction, { span, occupancy, pick });
+    await change(transaction, { span, occupancy, candidates, pick });
   });
   return (await describeRuns(context, snapshot, [run]))[0]!;
 }
@@ -92,11 +93,15 @@ function spanOf({ places }: Snapshot, run: Run, choice: SeatChoice): Span {
 }
 
 function candidatesOf({ pattern: { classes } }: Run, { seatCodes, class: name }: SeatChoice): readonly string[] {
-  if (seatCodes)
+  if (seatCodes) {
+    const units = classes.flatMap((one) => one.units);
+    // The counter types its codes, where the app picks them from a map.
+    const asPrinted = new Map(units.map((unit) => [unit.toUpperCase(), unit]));
     return requireKnownSeats(
-      seatCodes,
-      classes.flatMap((one) => one.units),
+      seatCodes.map((code) => asPrinted.get(code.toUpperCase()) ?? code),
+      units,
     );
+  }
   const found = name === undefined ? classes[0] : classes.find((one) => foldName(one.name) === foldName(name));
   if (!found)
     throw new Problem("invalid_request", `This run's classes are: ${classes.map((one) => one.name).join(", ")}.`);

@@ -43,13 +43,13 @@ describeOnBoth("the counter", (server) => {
     const [first, second] = [await between("a", "b"), await between("b", "c")];
     const run = await server.api.call(blockSeats, {
       ...on(first),
-      body: { seatCodes: ["1A", "1B"], to: "b", note: "Cash" },
+      body: { seatCodes: ["1a", "1B"], to: "b", note: "Cash" },
     });
     expect(run.blocks[0]).toEqual({ seatCode: "1A", from: "a", to: "b", note: "Cash" });
     expect((await tryHold(server.api, seats(first, "1A"))).code).toBe("seat_taken");
     await buy(await shop.user(), seats(second, "1A", "2A"));
 
-    const refused = await server.api.send(blockSeats, { ...on(first), body: { seatCodes: ["2A", "3A"] } });
+    const refused = await server.api.send(blockSeats, { ...on(first), body: { seatCodes: ["2a", "3A"] } });
     expect(refused.body).toMatchObject({ code: "seat_taken", takenSeats: ["2A"] });
     expect((await server.api.send(unblockSeats, { ...on(first), body: { seatCodes: ["1A", "2A"] } })).code).toBe(
       "conflict",
