@@ -76,7 +76,7 @@ export const getPassengerList = endpoint({
 export const cancelRun = endpoint({
   method: "post",
   path: "/admin/runs/:id/cancel",
-  summary: "Cancel a run or a tour's start, and refund everyone in full",
+  summary: "Cancel a run, a tour's start or a car listing, and refund everyone in full",
   access: "admin",
   status: 200,
   params: idParams,

@@ -1,5 +1,6 @@
 import { statement } from "../statement";
 import type { BookingRecord } from "./records";
+import { RUN_CANCELLED } from "./runCancelled";
 
 export interface Block {
   runId: string;
@@ -63,7 +64,8 @@ export const markRunCancelled = statement<[runId: string], never>(
 export const selectStranded = statement<[runId: string | null], { id: string }>(
   "stranded_bookings",
   `SELECT DISTINCT stranded.id FROM runs, LATERAL (
-     SELECT booking_id AS id FROM claims WHERE run_id = runs.id AND kind = 'booking' OFFSET 0
+     SELECT bookings.id FROM claims JOIN bookings ON bookings.id = booking_id
+     WHERE claims.run_id = runs.id AND kind = 'booking' AND ${RUN_CANCELLED} OFFSET 0
    ) AS stranded
    WHERE cancelled_at > now() - interval '30 days' AND runs.id = coalesce($1, runs.id)`,
 );

@@ -1,4 +1,5 @@
 import { FUNCTION_SETTINGS, lockRunsSql, SHARE_CATALOGUE } from "./locks";
+import { RUN_CANCELLED } from "./runCancelled";
 import { millis, NOW_MILLIS } from "./time";
 
 /**
@@ -24,7 +25,7 @@ export const openHoldsFunction = /* sql */ `
             payment_id AS "paymentId", passengers, subtotal_minor AS "subtotalMinor", discount_minor AS "discountMinor",
             points_used AS "pointsUsed", points_earned AS "pointsEarned", ticket_code AS "ticketCode",
             ${millis("boarded_at")} AS "boardedAt", cancelled_by AS "cancelledBy",
-            (SELECT cancelled_at IS NOT NULL FROM runs WHERE runs.id = run_id) AS "runCancelled"
+            (SELECT ${RUN_CANCELLED} FROM runs WHERE runs.id = run_id) AS "runCancelled"
           FROM bookings WHERE hold_id = wanted ORDER BY position) AS booking) AS bookings,
         (SELECT coalesce(json_agg(payment), '[]') FROM (
           SELECT id, request_hash AS "requestHash", method, currency, amount_minor AS "amountMinor", shares, promo_code AS "promoCode",

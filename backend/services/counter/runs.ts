@@ -62,9 +62,10 @@ export function wholeSpan({ pattern }: Run): Span {
   return [0, pattern.stops.length - 1];
 }
 
-/** Takes the id of a run, or of a tour's start. */
+/** Takes the id of a run, of a car listing, or of a tour's start. */
 export async function requireRunId(context: Context, id: string): Promise<string> {
-  if (runById(context.catalogue.current, id)) return id;
+  const snapshot = context.catalogue.current;
+  if (runById(snapshot, id) || snapshot.stock.cars.has(id)) return id;
   try {
     return (await tourOffer(context, id)).runId;
   } catch (error) {

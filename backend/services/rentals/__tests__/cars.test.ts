@@ -1,3 +1,4 @@
+import { cancelRun } from "@ttb/core/api/counter";
 import { listCars, loadCars, searchCars, withdrawCar } from "@ttb/core/api/rentals";
 import { expect, it } from "vitest";
 import { describeOnBoth } from "@/__tests__/support/server";
@@ -30,6 +31,7 @@ describeOnBoth("car rental", (server) => {
     return {
       load,
       operatorId,
+      callOff: () => server.api.call(cancelRun, { params: { id } }),
       withdraw: () => server.api.call(withdrawCar, { params: { id } }),
       async find(query = {}) {
         const { cars } = await server.api.call(searchCars, { query: { ...SEARCH, ...query } });
@@ -129,6 +131,19 @@ describeOnBoth("car rental", (server) => {
     expect(await reread(user, booking)).toEqual(booking);
     await load();
     expect(await find()).toMatchObject({ carsLeft: 1 });
+  });
+
+  it("refunds every rental that has not ended when staff call the fleet off", async () => {
+    const { find, callOff, withdraw } = await fleet();
+    const [user, car] = [await shop.user(), await find()];
+    const [ended, coming] = [await buy(user, rental(car), DRIVER), await buy(user, rental(car), DRIVER)];
+    await shop.sql("UPDATE bookings SET ends_at = now() - interval '1 day' WHERE id = $1", [ended.id]);
+    expect(await callOff()).toEqual({ cancelledBookings: [coming.reference] });
+    expect(await reread(user, coming)).toMatchObject({ cancelledBy: "operator", refunds: [{ amountMinor: 24_000 }] });
+    expect(await reread(user, ended)).toMatchObject({ status: "confirmed", refunds: [] });
+    expect((await cancel(user, ended)).cancelledBy).not.toBe("operator");
+    expect(await find()).toBeUndefined();
+    expect(await withdraw()).toEqual({ standingBookings: [] });
   });
 
   it.each([
