@@ -14,7 +14,9 @@ import {
 } from "../support/steps";
 import { offline, tap, withStates, type Visit } from "./scene";
 
-const toMelaka = { from: "my-kuala-lumpur", to: "my-melaka", date: inDays(20) };
+let nextDay = 20;
+/** A new day each time, or visits that run at once would want the same seat. */
+const toMelaka = () => ({ from: "my-kuala-lumpur", to: "my-melaka", date: inDays(nextDay++) });
 
 /** The hold as the server will describe it once its time is up. */
 async function lapseHold(route: Route) {
@@ -31,13 +33,13 @@ async function leavePaymentOpen(route: Route) {
 
 async function signedInAtCheckout(phone: Phone) {
   await openSignedIn(phone);
-  await holdTrip(phone, toMelaka);
+  await holdTrip(phone, toMelaka());
 }
 
 export const guestVisit: Visit = {
   name: "a guest",
   async prepare(phone) {
-    await openDepartures(phone, { ...toMelaka, to: "sg-singapore", passengers: 2 });
+    await openDepartures(phone, { ...toMelaka(), to: "sg-singapore", passengers: 2 });
     await chooseDeparture(phone);
     await chooseSeats(phone);
     await phone.role("heading", "Passenger Details").waitFor();
@@ -103,7 +105,7 @@ export const travellerVisit: Visit = {
   name: "a traveller with a ticket",
   async prepare(phone) {
     await openSignedIn(phone);
-    await bookTrip(phone, toMelaka, { card: "Full refund", person: { save: true } });
+    await bookTrip(phone, toMelaka(), { card: "Full refund", person: { save: true } });
   },
   scenes: [
     { name: "payment-confirmed", shows: "booking.outcomes.confirmed" },

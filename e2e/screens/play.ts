@@ -9,11 +9,14 @@ const SETTLE_MS = 400;
 
 export type Inspect = (phone: Phone, scene: Scene, language: Language) => Promise<void>;
 
-async function stage(phone: Phone, scene: Scene, path: string, language: Language) {
+async function stage(phone: Phone, scene: Scene, path: string, language: Language, stored: object) {
   const { page } = phone;
   const t = wordsIn(language);
   const preferences = JSON.stringify({ state: { language }, version: 0 });
-  await page.evaluate(`localStorage.setItem("ttb.preferences", ${JSON.stringify(preferences)})`);
+  // Every scene starts from what the preparation left on the device, whatever the one before it did.
+  await page.evaluate(
+    `Object.assign(localStorage, ${JSON.stringify({ ...stored, "ttb.preferences": preferences })}); null`,
+  );
   await phone.open(path);
   await phone.role("heading").first().waitFor();
   await scene.act?.(phone, t);
@@ -38,13 +41,14 @@ export async function play(
     await phone.open();
     await visit.prepare?.(phone, demo);
     const prepared = phone.page.url().replace(/^.*?\/app\/?/, "");
+    const stored = JSON.parse(await phone.storage());
 
     for (const scene of visit.scenes) {
       const { calls, path = prepared } = scene;
       const address = typeof path === "string" ? path : await path(demo);
       if (calls) await phone.page.route((url) => url.origin === demo.url && calls.to.test(url.pathname), calls.answer);
       for (const language of languages) {
-        await stage(phone, scene, address, language).catch((cause) => {
+        await stage(phone, scene, address, language, stored).catch((cause) => {
           throw new Error(`Could not reach ${scene.name} in ${language}`, { cause });
         });
         await inspect(phone, scene, language);

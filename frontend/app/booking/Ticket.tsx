@@ -5,7 +5,6 @@ import type { ScreenProps } from "@/app/navigation";
 import { Amounts } from "@/components/booking/Amounts";
 import { PersonLine } from "@/components/booking/PersonLine";
 import { RefundTerms } from "@/components/booking/RefundTerms";
-import { AppText } from "@/components/common/AppText";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -13,6 +12,7 @@ import { Note } from "@/components/common/Note";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Section } from "@/components/common/Section";
+import { ContactRow } from "@/components/operators/ContactRow";
 import { BookingNotices } from "@/components/tickets/BookingNotices";
 import { SignInPrompt } from "@/components/tickets/SignInPrompt";
 import { TicketFace } from "@/components/tickets/TicketFace";
@@ -75,7 +75,7 @@ export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactEleme
       <TicketRoute booking={booking} />
       {operator.contact ? (
         <Section title={t("tickets.contact", { operator: format.operator(operator) })}>
-          <AppText selectable>{operator.contact}</AppText>
+          <ContactRow contact={operator.contact} />
         </Section>
       ) : null}
       <Section title={t("booking.paymentTitle")}>

@@ -1,6 +1,5 @@
 import { MAX_RENTAL_DAYS, MIN_DRIVER_AGE } from "@ttb/core/rules/rental";
 import { shiftDate } from "@ttb/core/rules/time";
-import type { PlaceMatch } from "@ttb/core/schemas/place";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,20 +9,13 @@ import { Field } from "@/components/common/Field";
 import { Note } from "@/components/common/Note";
 import { PickerField } from "@/components/common/PickerField";
 import { Row } from "@/components/common/Row";
+import type { CityFormProps } from "@/components/places/cityForm";
 import { useFormat } from "@/i18n/useFormat";
 import { space } from "@/theme/tokens";
 import { carSearchFaults, daysOf } from "@/utils/carSearch";
 import type { CarSearch } from "@/utils/searches";
 
-interface Props {
-  city: PlaceMatch | null;
-  /** Today's date in that city. */
-  today: string;
-  onPickCity: () => void;
-  onSearch: (search: CarSearch) => void;
-}
-
-export function CarSearchForm({ city, today, onPickCity, onSearch }: Props): ReactElement {
+export function CarSearchForm({ city, today, onPickCity, onSearch }: CityFormProps<CarSearch>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   // Until they are chosen, pickup is tomorrow and return the day after pickup.

@@ -1,6 +1,5 @@
 import { TOUR_CUTOFF_HOURS } from "@ttb/core/rules/tour";
 import { MAX_PASSENGERS } from "@ttb/core/schemas/common";
-import type { PlaceMatch } from "@ttb/core/schemas/place";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,19 +7,12 @@ import { Button } from "@/components/common/Button";
 import { DateField } from "@/components/common/DateField";
 import { PickerField } from "@/components/common/PickerField";
 import { Stepper } from "@/components/common/Stepper";
+import type { CityFormProps } from "@/components/places/cityForm";
 import { useFormat } from "@/i18n/useFormat";
 import { space } from "@/theme/tokens";
 import type { TourSearch } from "@/utils/searches";
 
-interface Props {
-  city: PlaceMatch | null;
-  /** Today's date in that city. */
-  today: string;
-  onPickCity: () => void;
-  onSearch: (search: TourSearch) => void;
-}
-
-export function TourSearchForm({ city, today, onPickCity, onSearch }: Props): ReactElement {
+export function TourSearchForm({ city, today, onPickCity, onSearch }: CityFormProps<TourSearch>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [date = today, setDate] = useState<string>();
