@@ -68,8 +68,8 @@ export function createApp(context: Context, additions: Additions): { app: Expres
 
   const app = express().disable("x-powered-by").set("trust proxy", context.settings.trustedProxies);
   app.use(gate(context, metrics));
-  for (const route of routes) app[route.endpoint.method](route.endpoint.path, toRequestHandler(context, route));
   for (const [path, router] of Object.entries(additions.routers ?? {})) app.use(path, router);
+  for (const route of routes) app[route.endpoint.method](route.endpoint.path, toRequestHandler(context, route));
   app.get("/", (_req, res) => res.redirect("/app/"));
   app.use("/app", webApp(context.settings));
   app.use((_req, res) => sendProblem(res, new Problem("not_found", "No such path. See /openapi.json.")));
