@@ -1,6 +1,6 @@
 const UNIQUE_VIOLATION = "23505";
 
-/** Classes 08 (connection), 53 (out of resources) and 57P (shutting down or starting), and the socket's own errors. */
+/** Classes 08 (connection), 53 (out of resources) and 57P (shutting down or starting), and socket errors. */
 const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 
 /** pg gives these no code. */
@@ -12,7 +12,9 @@ export function isUniqueViolation(error: unknown): boolean {
 
 /** Whether the database is away or too busy, so that the same call may work in a moment. */
 export function isDatabaseOutage(error: unknown): boolean {
-  return OUTAGE_CODE.test(sqlState(error) ?? "") || (error instanceof Error && OUTAGE_MESSAGE.test(error.message));
+  if (!(error instanceof Error)) return false;
+  const connectionEnded = "severity" in error && error.severity === "FATAL";
+  return connectionEnded || OUTAGE_CODE.test(sqlState(error) ?? "") || OUTAGE_MESSAGE.test(error.message);
 }
 
 export function sqlState(error: unknown): string | undefined {

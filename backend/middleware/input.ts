@@ -4,7 +4,7 @@ import type { z } from "zod";
 import { Problem } from "@/problem";
 
 const KIB = 1024;
-export const BODY_LIMITS = { json: 64 * KIB, adminJson: 8 * KIB * KIB, upload: 100 * KIB * KIB };
+const BODY_LIMITS = { json: 64 * KIB, adminJson: 8 * KIB * KIB, upload: 100 * KIB * KIB };
 const MOST_DEPTH = 16;
 const MOST_ERRORS = 20;
 
@@ -38,6 +38,14 @@ export function validate<S extends z.ZodType>(schema: S, input: unknown): z.outp
     .map(({ path, message }) => ({ path: path.join("."), message }));
   const detail = errors.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join("; ");
   throw new Problem("invalid_request", detail, { errors });
+}
+
+/** Forms and URL templates send a field that was left out as `mode=`. */
+export function validateQuery<S extends z.ZodObject>(schema: S, query: Record<string, unknown>): z.output<S> {
+  for (const name in schema.shape) {
+    if (query[name] === "" && schema.shape[name].safeParse(undefined).success) delete query[name];
+  }
+  return validate(schema, query);
 }
 
 function checkStorable(value: unknown, depth: number): void {

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointOutput, ValidInput } from "@ttb/core/api/endpoin
 import type { Request, RequestHandler, Response } from "express";
 import type { Context } from "@/context";
 import { admit, type Caller, type CallerFor } from "./access";
-import { readBody, validate } from "./input";
+import { readBody, validate, validateQuery } from "./input";
 import { send } from "./respond";
 
 /** An answer whose status or media type is not the endpoint's usual one. */
@@ -46,7 +46,7 @@ export function toRequestHandler(context: Context, { endpoint, handle }: Route):
     const call = {
       caller,
       params: endpoint.params && validate(endpoint.params, req.params),
-      query: endpoint.query && validate(endpoint.query, req.query),
+      query: endpoint.query && validateQuery(endpoint.query, req.query),
       body: takesRaw ? undefined : endpoint.body && validate(endpoint.body, body),
       raw: takesRaw ? (body ?? Buffer.alloc(0)) : undefined,
     };

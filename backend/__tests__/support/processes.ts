@@ -4,11 +4,16 @@ import type { Variables } from "@/settings";
 import { ADMIN_TOKEN, ApiClient } from "./client";
 import { ROOT } from "./databases";
 
+/** Node's arguments for a TypeScript file of this checkout. */
+export const fromSource = (file: string) => ({ cwd: ROOT, args: ["--import", "tsx", file] });
+
+const FROM_SOURCE = fromSource("backend/cli/main.ts");
+
 /** A real `ttb` process. It inherits none of this one's settings, so a test cannot reach a developer's database. */
-export function spawnTtb(args: string[], env: Variables = {}) {
+export function spawnTtb(args: string[], env: Variables = {}, program = FROM_SOURCE) {
   const { PATH, HOME, TMPDIR } = process.env;
-  const child = spawn(process.execPath, ["--import", "tsx", "backend/cli/main.ts", ...args], {
-    cwd: ROOT,
+  const child = spawn(process.execPath, [...program.args, ...args], {
+    cwd: program.cwd,
     env: { PATH, HOME, TMPDIR, PORT: "0", ADMIN_TOKEN, ...env },
   });
   const output = { stdout: "", stderr: "" };
@@ -43,15 +48,15 @@ export function spawnTtb(args: string[], env: Variables = {}) {
 }
 
 /** Runs a command to its end. */
-export async function runTtb(args: string[], env?: Variables) {
-  const { exited, output } = spawnTtb(args, env);
+export async function runTtb(args: string[], env?: Variables, program = FROM_SOURCE) {
+  const { exited, output } = spawnTtb(args, env, program);
   const code = await exited;
   return { code, ...output };
 }
 
 /** Starts `demo` or `serve`, and waits until it can sell. */
-export async function startTtb(args: string[], env: Variables) {
-  const ttb = spawnTtb(args, env);
+export async function startTtb(args: string[], env: Variables, program = FROM_SOURCE) {
+  const ttb = spawnTtb(args, env, program);
   const url = await ttb.printed(/(http:\/\/[^\s"]+)\/app\//);
   return { ...ttb, url, api: new ApiClient(url) };
 }

@@ -3,10 +3,15 @@ import { deleteUserSessions } from "@/db/accounts/sessions";
 import { anonymiseUser, lockUser, selectUser, updateUser, type UserRow } from "@/db/accounts/users";
 import type { Db } from "@/db/database";
 import { Problem } from "@/problem";
-import { forgetTraveller, hasOpenBusiness, pointsBalance } from "@/services/booking/travellerAccount";
+import { forgetTraveller, hasOpenBusiness } from "@/services/booking/travellerAccount";
+import { spendableBalance } from "@/services/points/points";
 
 export async function toUser(db: Db, { deletedAt: _deletedAt, createdAt, ...row }: UserRow): Promise<User> {
-  return { ...row, createdAt: createdAt.toISOString(), pointsBalance: await pointsBalance(db, row.id, row.currency) };
+  return {
+    ...row,
+    createdAt: createdAt.toISOString(),
+    pointsBalance: await spendableBalance(db, row.id, row.currency),
+  };
 }
 
 export async function readProfile(db: Db, userId: string): Promise<User> {

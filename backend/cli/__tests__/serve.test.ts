@@ -1,0 +1,116 @@
+import { randomBytes } from "node:crypto";
+import { rmSync } from "node:fs";
+import { requestCode, verifyCode } from "@ttb/core/api/account";
+import { listPromotions } from "@ttb/core/api/booking";
+import { listOperators } from "@ttb/core/api/catalogue";
+import { getConfig } from "@ttb/core/api/system";
+import { expect, it, onTestFinished } from "vitest";
+import { ADMIN_TOKEN } from "@/__tests__/support/client";
+import { POSTGRES_URL, scratchFolder } from "@/__tests__/support/databases";
+import { startMailServer } from "@/__tests__/support/mailServer";
+import { fromSource, runTtb, spawnTtb } from "@/__tests__/support/processes";
+import { buyTicket, GOOD_CARD, PASSENGER, writeSheet } from "@/__tests__/support/sale";
+import { ownDatabase, ownProcess } from "@/__tests__/support/untilTestEnds";
+import { listen } from "@/listener";
+
+async function freePort() {
+  const listener = await listen("127.0.0.1", 0);
+  await listener.close();
+  return String(listener.port);
+}
+
+const faultsOf = (stderr: string) => [...stderr.matchAll(/^ {2}(\w+):/gm)].map(([, name]) => name).sort();
+
+it("names every missing setting at once", async () => {
+  const { code, stderr } = await runTtb(["serve"], { ADMIN_TOKEN: undefined });
+  expect(code).toBe(1);
+  expect(faultsOf(stderr).join(" ")).toBe(
+    "ADMIN_TOKEN DATABASE_URL GATEWAY_KEY GATEWAY_URL GATEWAY_WEBHOOK_SECRET MAIL_FROM PUBLIC_URL SMTP_URL",
+  );
+});
+
+it("refuses settings that are not safe", async () => {
+  const unsafe = {
+    ADMIN_TOKEN: "admin",
+    GATEWAY_WEBHOOK_SECRET: "whsec_c2hvcnQ=",
+    HOLD_SECONDS: "5",
+    PUBLIC_URL: "http://tickets.example.com",
+    RATE_LIMITS: "off",
+  };
+  const { stderr } = await runTtb(["serve"], unsafe);
+  expect(faultsOf(stderr.replace(/.*missing.*/g, ""))).toEqual(Object.keys(unsafe));
+});
+
+it.skipIf(!POSTGRES_URL)(
+  "sells a ticket with real mail and a separate gateway, and has nothing of the demo",
+  async () => {
+    const keys = {
+      GATEWAY_KEY: randomBytes(16).toString("hex"),
+      GATEWAY_WEBHOOK_SECRET: `whsec_${randomBytes(24).toString("base64")}`,
+    };
+    const gateway = spawnTtb(
+      [],
+      { ...keys, ...(await ownDatabase("postgres")).env },
+      fromSource("backend/demo/standIn/main.ts"),
+    );
+    onTestFinished(async () => void (await gateway.stop()));
+    const smtp = await startMailServer();
+    onTestFinished(smtp.stop);
+    const folder = scratchFolder();
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+
+    const { env } = await ownDatabase("postgres");
+    const PORT = await freePort();
+    const { api, url, output, stop } = await ownProcess(["serve"], {
+      ...env,
+      ...keys,
+      GATEWAY_URL: await gateway.printed(/(http:\S+)\n/),
+      PORT,
+      PUBLIC_URL: `http://127.0.0.1:${PORT}`,
+      SMTP_URL: smtp.url,
+      MAIL_FROM: "tickets@example.com",
+    });
+    expect(await api.call(getConfig)).toMatchObject({ demo: false, phoneSignIn: false });
+    expect([await api.call(listOperators), await api.call(listPromotions)]).toEqual([
+      { operators: [] },
+      { promotions: [] },
+    ]);
+    for (const path of ["/demo/inbox?to=demo@example.com", "/demo/gateway/tokens", "/demo/"]) {
+      for (const method of ["GET", "POST"]) expect((await fetch(url + path, { method })).status).toBe(404);
+    }
+
+    expect(await runTtb(["import", "timetable", writeSheet(folder)], { API_URL: url })).toMatchObject({ code: 0 });
+    const email = "demo@example.com";
+    await api.call(requestCode, { body: { email } });
+    const [code] = /\d{6}(?= is your sign-in code)/.exec(smtp.mails[0].source)!;
+    const { token, user } = await api.call(verifyCode, { body: { email, code } });
+    expect(user.pointsBalance).toBe(0);
+    const ticket = await buyTicket(api.as(token));
+    expect(ticket).toMatchObject({ status: "confirmed", totalMinor: 1450 });
+
+    expect(await stop()).toBe(0);
+    const lines = output.stdout
+      .trim()
+      .split("\n")
+      .map((line) => JSON.parse(line));
+    expect(lines).toContainEqual(
+      expect.objectContaining({ id: expect.any(String), route: "/bookings/:id/pay", status: 200 }),
+    );
+    const secrets = [
+      token,
+      email,
+      GOOD_CARD,
+      PASSENGER.idNumber,
+      ticket.ticketCode,
+      ADMIN_TOKEN,
+      ...Object.values(keys),
+    ];
+    for (const secret of secrets) expect(output.stdout).not.toContain(secret);
+    expect(output.stdout).not.toMatch(new RegExp(`[" ]${code}[" ]`));
+
+    expect(await runTtb(["demo"], env)).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining("This is a real database"),
+    });
+  },
+);
