@@ -2,6 +2,7 @@ import { createPartner, listPartners, revokePartner } from "@ttb/core/api/system
 import { expect, it } from "vitest";
 import { ADMIN_TOKEN } from "./support/client";
 import { addBus, holdSeat, PASSENGER } from "./support/sale";
+import { sample } from "./support/samples";
 import { describeOnBoth } from "./support/server";
 
 const ANYONE = ["nobody", "made-up token", "user", "hold token", "partner", "revoked partner", "admin"] as const;
@@ -82,7 +83,8 @@ describeOnBoth("access", (server) => {
 
     for (const endpoint of naming) {
       const params = { id: endpoint.path.includes("/holds/") ? hold.id : hold.bookings[0].id };
-      const body = endpoint.body && { method: "bank_transfer", passengers: [PASSENGER] };
+      const body =
+        endpoint.body && sample(endpoint.body, { ...PASSENGER, promoCode: undefined, bank: undefined }).value;
       for (const stranger of endpoint.access === "partner" ? [partner] : strangers) {
         const { status } = await server.api.send(endpoint, { params, body, ...stranger });
         expect.soft(status, `${endpoint.method} ${endpoint.path}`).toBe(404);
