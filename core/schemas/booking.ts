@@ -3,6 +3,7 @@ import { carSchema } from "./car";
 import { currencySchema, dateTimeSchema, idSchema, MAX_PASSENGERS, minorSchema, modeSchema } from "./common";
 import { cancelTermsSchema } from "./operator";
 import { ticketPassengerSchema } from "./passenger";
+import { paymentSchema } from "./payment";
 import { placeNameSchema } from "./place";
 import { seatCodeSchema } from "./seat";
 import { tourSchema } from "./tour";
@@ -64,6 +65,8 @@ export const bookingSchema = z.object({
   redirectUrl: z.string().nullable(),
   holdExpiresAt: dateTimeSchema,
   ticketCode: z.string().nullable(),
+  /** Every attempt to pay, oldest first. */
+  payments: z.array(paymentSchema),
   refunds: z.array(refundSchema),
   createdAt: dateTimeSchema,
 });
@@ -75,10 +78,10 @@ export const holdItemSchema = z
   .object({
     itemType: itemTypeSchema,
     itemId: idSchema,
-    seatCodes: z.array(seatCodeSchema).min(1).max(MAX_PASSENGERS).optional(),
+    seatCodes: z.array(seatCodeSchema).max(MAX_PASSENGERS).optional(),
     quantity: z.int().min(1).max(MAX_PASSENGERS).optional(),
   })
-  .refine((item) => item.seatCodes !== undefined || item.quantity !== undefined, "Give seatCodes or quantity.");
+  .refine((item) => item.seatCodes?.length || item.quantity, "Give seatCodes or quantity.");
 
 export const holdRequestSchema = z.object({ items: z.array(holdItemSchema).min(1).max(MAX_HOLD_ITEMS) });
 

@@ -4,6 +4,18 @@ import { passengerInputSchema, passengerTypeSchema } from "./passenger";
 
 export const paymentMethodSchema = z.enum(["card", "bank_transfer"]);
 
+/** One payment can settle several bookings. Each shows it under the same id, with its own share as the amount. */
+export const paymentSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  /** "partner" where a partner site collected the money. */
+  method: z.enum([...paymentMethodSchema.options, "partner"]),
+  /** The gateway's or the partner's own reference. Null until it answers, and where nothing was due. */
+  providerRef: z.string().nullable(),
+  amountMinor: minorSchema,
+  status: z.enum(["pending", "succeeded", "failed", "refunded"]),
+});
+
 const reductions = { promoCode: z.string().trim().max(40).optional(), points: z.int().min(0).max(1e12).optional() };
 
 export const quoteRequestSchema = z.object({
@@ -49,6 +61,7 @@ export const payRequestSchema = z.object({
 });
 
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+export type Payment = z.infer<typeof paymentSchema>;
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 export type Quote = z.infer<typeof quoteSchema>;
 export type PayRequest = z.infer<typeof payRequestSchema>;

@@ -53,6 +53,11 @@ const CHECKS: { name: string; rule: string; faults: string }[] = [
     WHERE status IN ('succeeded', 'refunded') AND amount_minor <> coalesce(CASE WHEN applied THEN bought ELSE returned END, 0)`,
   },
   {
+    name: "wrong_amounts",
+    rule: "The gateway took no other amount or currency than it was asked for",
+    faults: "SELECT id::text FROM payments WHERE status = 'pending' AND failure_reason IS NOT NULL",
+  },
+  {
     name: "excess_refunds",
     rule: "A refund never exceeds what was paid, and is never for a ticket that still stands",
     faults: `SELECT refunds.id::text FROM refunds JOIN payments ON payments.id = refunds.payment_id

@@ -30,7 +30,7 @@ export const openHoldsFunction = /* sql */ `
         (SELECT coalesce(json_agg(payment), '[]') FROM (
           SELECT id, request_hash AS "requestHash", method, currency, amount_minor AS "amountMinor", shares, promo_code AS "promoCode",
             points_used AS "pointsUsed", status, redirect_url AS "redirectUrl", failure_reason AS "failureReason",
-            ${millis("created_at")} AS "createdAt",
+            provider_ref AS "providerRef", ${millis("created_at")} AS "createdAt",
             (SELECT coalesce(json_agg(refund), '[]') FROM (
               SELECT id, booking_id AS "bookingId", amount_minor AS "amountMinor", status, reason, attempt
               FROM refunds WHERE payment_id = payments.id) AS refund) AS refunds

@@ -49,7 +49,14 @@ export async function recordIntents(transaction: Transaction, payments: NewPayme
 
 export const recordRedirect = statement<[paymentId: string, providerRef: string, redirectUrl: string | null], never>(
   "record_redirect",
-  `UPDATE payments SET provider_ref = $2, redirect_url = coalesce($3, redirect_url) WHERE id = $1 AND status = 'pending'`,
+  `UPDATE payments SET provider_ref = $2, redirect_url = coalesce($3, redirect_url), failure_reason = NULL
+   WHERE id = $1 AND status = 'pending'`,
+);
+
+/** The payment stays pending, so the gateway is asked again. Until its word changes, the audit names the payment. */
+export const recordWrongAmount = statement<[paymentId: string], never>(
+  "record_wrong_amount",
+  "UPDATE payments SET failure_reason = 'gateway_error' WHERE id = $1 AND status = 'pending'",
 );
 
 /** Ends a payment that bought nothing. Bookings that were waiting for it can be paid again while the hold lasts. */

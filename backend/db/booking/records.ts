@@ -1,7 +1,7 @@
 import type { Booking, BookingStatus, Refund } from "@ttb/core/schemas/booking";
 import type { Currency } from "@ttb/core/schemas/common";
 import type { PassengerInput } from "@ttb/core/schemas/passenger";
-import type { PaymentMethod } from "@ttb/core/schemas/payment";
+import type { Payment } from "@ttb/core/schemas/payment";
 import type { Sale } from "./sale";
 
 // Instants are milliseconds on the database's clock.
@@ -42,17 +42,13 @@ export interface RefundRecord extends Refund {
   attempt: number;
 }
 
-export interface PaymentRecord {
-  id: string;
+export interface PaymentRecord extends Omit<Payment, "bookingId"> {
   requestHash: string;
-  method: PaymentMethod | "partner";
   currency: Currency;
-  amountMinor: number;
   /** What each booking, by its id, costs in this payment. */
   shares: Record<string, number>;
   promoCode: string | null;
   pointsUsed: number;
-  status: "pending" | "succeeded" | "failed" | "refunded";
   redirectUrl: string | null;
   failureReason: Booking["failureReason"];
   createdAt: number;

@@ -47,13 +47,13 @@ export async function orderItems(context: Context, items: HoldItem[]): Promise<O
 }
 
 function partySize(items: HoldItem[]): number {
-  const sizes = new Set(items.flatMap((item) => [item.seatCodes?.length ?? [], item.quantity ?? []].flat()));
+  const sizes = new Set(items.flatMap((item) => [item.seatCodes?.length || [], item.quantity ?? []].flat()));
   if (sizes.size > 1) throw new Problem("passenger_count", "Every item of a hold is for the same number of people.");
   return [...sizes][0]!;
 }
 
 function wantedUnits({ seatCodes }: HoldItem, offer: Offer): readonly string[] {
-  if (!seatCodes) return offer.units;
+  if (!seatCodes?.length) return offer.units;
   if (!offer.seated || offer.seatChange) throw new Problem("unknown_seat", "Hold this item by quantity.");
   return requireKnownSeats(seatCodes, offer.units);
 }

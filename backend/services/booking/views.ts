@@ -55,6 +55,11 @@ export function bookingView(hold: HoldRecord, booking: BookingRecord): Booking {
     redirectUrl: status === "pending_payment" ? (payment?.redirectUrl ?? null) : null,
     holdExpiresAt: iso(booking.holdExpiresAt),
     ticketCode: status === "confirmed" ? booking.ticketCode : null,
+    payments: hold.payments
+      .filter(({ shares }) => booking.id in shares)
+      .map(({ id, method, providerRef, shares, status }) => {
+        return { id, bookingId: booking.id, method, providerRef, amountMinor: shares[booking.id]!, status };
+      }),
     refunds: hold.payments
       .flatMap((attempt) => attempt.refunds)
       .filter((refund) => refund.bookingId === booking.id)

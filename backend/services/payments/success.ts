@@ -1,7 +1,7 @@
 import type { Refund } from "@ttb/core/schemas/booking";
 import type { Context } from "@/context";
 import { openHolds } from "@/db/booking/holds";
-import { recordUnapplied } from "@/db/booking/payments";
+import { recordUnapplied, recordWrongAmount } from "@/db/booking/payments";
 import { lockPromotions } from "@/db/booking/promotions";
 import type { BookingRecord, HoldRecord, PaymentRecord } from "@/db/booking/records";
 import type { DueRefund } from "@/db/booking/refunds";
@@ -48,7 +48,10 @@ const successQueue = oncePer((context: Context) =>
       successes.map(({ paymentId }) => paymentId),
       "hold_and_runs",
     );
-    const arrivals = successes.map((success, index) => arrivalOf(context, holds[index]!, success));
+    const arrivals: (Arrival | null)[] = [];
+    for (const [index, success] of successes.entries()) {
+      arrivals.push(await arrivalOf(context, transaction, holds[index]!, success));
+    }
     const sold = await sell(
       transaction,
       arrivals.filter((arrival): arrival is Arrival => arrival?.payment.status === "pending"),
@@ -65,11 +68,17 @@ const successQueue = oncePer((context: Context) =>
   }),
 );
 
-function arrivalOf({ log }: Context, hold: HoldRecord | null, { paymentId, charge }: Success): Arrival | null {
+async function arrivalOf(
+  { log }: Context,
+  transaction: Transaction,
+  hold: HoldRecord | null,
+  { paymentId, charge }: Success,
+): Promise<Arrival | null> {
   const payment = hold && paymentIn(hold, paymentId);
   if (!payment || payment.status === "succeeded" || payment.status === "refunded") return null;
   if (charge && (charge.amountMinor !== payment.amountMinor || charge.currency !== payment.currency)) {
     log.error({ paymentId }, "the gateway reports another amount than was asked");
+    await recordWrongAmount(transaction, [paymentId]);
     return null;
   }
   const bookings = hold.bookings.filter((booking) => booking.id in payment.shares);
@@ -89,6 +98,8 @@ async function sell(transaction: Transaction, arrivals: Arrival[]): Promise<Arri
   const now = Math.max(...wallets.map((wallet) => wallet.lockedAt));
   const inTime = arrivals.filter(({ bookings }) => bookings.every((one) => statusOf(one, now) === "pending_payment"));
   await issueTickets(transaction, inTime);
+  // The answer to Pay is made from these records.
+  for (const { payment, providerRef } of inTime) Object.assign(payment, { status: "succeeded", providerRef });
   const sold = inTime.flatMap(({ hold, bookings }) => bookings.map((booking) => ({ userId: hold.userId, booking })));
   await postSalePoints(transaction, wallets, sold);
   return inTime;

@@ -41,6 +41,26 @@ describeOnBoth("checkout", (server) => {
     expect([(await reread(user, booking)).status, await shop.seatState(trip, "1A")]).toEqual(["confirmed", "sold"]);
   });
 
+  it("lists on each booking every attempt to pay it, with the gateway's reference and its own share", async () => {
+    const [out, back] = [await shop.outbound({ fareMinor: 3000 }), await shop.inbound()];
+    const user = await shop.user();
+    const held = await hold(user, places(out), places(back));
+    await pay(user, held, DECLINED);
+    const paid = await pay(user, held);
+    const { id, providerRef } = await shop.charge(held.id);
+    expect(paid.payments).toEqual([
+      expect.objectContaining({ status: "failed" }),
+      { id, bookingId: paid.id, method: "card", providerRef, amountMinor: 3000, status: "succeeded" },
+    ]);
+    expect((await reread(user, paid)).payments).toEqual(paid.payments);
+    await cancel(user, paid);
+    expect((await cancel(user, held.bookings[1]!)).payments[1]).toMatchObject({
+      id,
+      amountMinor: 2000,
+      status: "refunded",
+    });
+  });
+
   it("charges exactly what it quoted: 100.00 less a 10% code and 2,000 points is 70.00", async () => {
     const [user, promoCode] = [await shop.user(5000), await shop.promotion()];
     const held = await hold(user, places(await shop.outbound({ fareMinor: 10_000 })));

@@ -127,13 +127,14 @@ describeOnBoth("what the gateway reports", (server) => {
     for (const { held } of [retried, left]) expect((await shop.moved(held.id)).charged).toEqual([2000]);
   });
 
-  it("confirms nothing on a forged webhook, another amount or an unknown charge", async () => {
+  it("confirms nothing on a forged webhook, an unknown charge or another amount, which the audit names", async () => {
     const { user, held, booking } = await startPaying(BY_BANK);
     const success = { ...(await shop.charge(held.id)), status: "succeeded" };
     expect(await shop.webhook(success, `whsec_${"A".repeat(32)}`)).toBe(401);
     for (const change of [{ amountMinor: 1 }, { currency: "THB" }, { id: "unknown" }, { id: randomUUID() }]) {
       expect(await shop.webhook({ ...success, ...change })).toBe(204);
     }
+    expect(await shop.auditFaults()).toEqual(["wrong_amounts"]);
     expect((await reread(user, booking)).status).toBe("pending_payment");
   });
 
