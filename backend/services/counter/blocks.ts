@@ -95,12 +95,7 @@ function spanOf({ places }: Snapshot, run: Run, choice: SeatChoice): Span {
 function candidatesOf({ pattern: { classes } }: Run, { seatCodes, class: name }: SeatChoice): readonly string[] {
   if (seatCodes) {
     const units = classes.flatMap((one) => one.units);
-    // The counter types its codes, where the app picks them from a map.
-    const asPrinted = new Map(units.map((unit) => [unit.toUpperCase(), unit]));
-    return requireKnownSeats(
-      seatCodes.map((code) => asPrinted.get(code.toUpperCase()) ?? code),
-      units,
-    );
+    return requireKnownSeats(seatCodes, units);
   }
   const found = name === undefined ? classes[0] : classes.find((one) => foldName(one.name) === foldName(name));
   if (!found)

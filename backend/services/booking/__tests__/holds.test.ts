@@ -135,6 +135,15 @@ describeOnBoth("holds", (server) => {
     expect(await shop.seatState(await between("ipoh", "padang"), "1A")).toBe("sold");
   });
 
+  it("takes seat codes in any case, and an empty list of them beside a quantity", async () => {
+    const trip = await shop.outbound();
+    expect((await hold(server.api, seats(trip, "2b", "2A"))).bookings[0]!.seatCodes).toEqual(["2B", "2A"]);
+    expect((await tryHold(server.api, seats(trip, "2a"))).code).toBe("seat_taken");
+    expect((await tryHold(server.api, seats(trip, "3a", "3A"))).code).toBe("repeated_seat");
+    expect((await hold(server.api, { ...places(trip, 2), seatCodes: [] })).bookings[0]!.quantity).toBe(2);
+    expect((await tryHold(server.api, seats(trip))).code).toBe("invalid_request");
+  });
+
   it("refuses a bad hold with a code, and holds nothing", async () => {
     const [trip, sameTime, back] = [await shop.outbound(), await shop.outbound(), await shop.inbound()];
     const ferry = await shop.outbound({ mode: "ferry", layout: "unseated" });

@@ -52,6 +52,13 @@ describeOnBoth("the directory", (server) => {
     expect((await idsOf(text))[0]).toBe(id);
   });
 
+  it("takes a blank optional parameter as left out", async () => {
+    const blank = await fetch(`${server.url}/places?q=kl&mode=&lang=`);
+    expect(await blank.json()).toEqual({ places: await find("kl") });
+    expect((await fetch(`${server.url}/places?q=`)).status).toBe(200);
+    expect((await fetch(`${server.url}/trips?mode=&from=${KL}&to=${PENANG}&date=${inDays(1)}`)).status).toBe(400);
+  });
+
   it("finds nothing for punctuation or an unknown name", async () => {
     expect([...(await find("%_'")), ...(await find("zzzzqq"))]).toEqual([]);
   });
