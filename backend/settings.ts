@@ -46,7 +46,8 @@ const environmentSchema = z.object({
   API_URL: httpUrl.optional(),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// URL" }).optional(),
-  DATABASE_POOL_SIZE: whole(2, 500).default(10),
+  // Seeding holds two locks, each on a connection of its own, and writes on a third.
+  DATABASE_POOL_SIZE: whole(3, 500).default(10),
   ADMIN_TOKEN: z.string().optional(),
   GATEWAY_URL: httpUrl.optional(),
   GATEWAY_KEY: z.string().optional(),

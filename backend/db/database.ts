@@ -21,6 +21,13 @@ types.setTypeParser(NUMERIC, Number);
 // A calendar date has no zone, so it stays text.
 types.setTypeParser(DATE, String);
 
+/**
+ * A machine that dies or is cut off closes no connection. By default PostgreSQL would keep its locks for over two hours,
+ * and every hold that shares a batch with one of its runs would wait as long.
+ */
+const END_SILENT_SESSIONS = `SET idle_in_transaction_session_timeout = '30s';
+  SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3`;
+
 export class Database extends Kysely<Tables> {
   constructor(
     readonly pool: pg.Pool,
@@ -46,7 +53,8 @@ export class Database extends Kysely<Tables> {
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {
   if ("url" in location) {
     const config = { connectionString: location.url, max: location.poolSize, keepAlive: true };
-    return new Database(createPool({ ...config, connectionTimeoutMillis: 10_000 }));
+    const onConnect = (client: pg.ClientBase): Promise<unknown> => client.query(END_SILENT_SESSIONS);
+    return new Database(createPool({ ...config, onConnect, connectionTimeoutMillis: 10_000 }));
   }
   // Loaded on demand, which saves a process on PostgreSQL the memory.
   const { openEmbedded } = await import("./embedded");

@@ -1,0 +1,34 @@
+import { expect, it } from "vitest";
+import { describeOn } from "@/__tests__/support/server";
+import { openShop, places, tryHold } from "@/services/booking/__tests__/shop";
+import { readEnvironment } from "@/settings";
+import { lockRuns } from "../booking/locks";
+import { inTransaction } from "../transaction";
+
+describeOn(
+  "postgres",
+  "the pool",
+  (server) => {
+    const shop = openShop(server);
+
+    it("may be no smaller than the three connections that this server has started with", () => {
+      expect(() => readEnvironment({ DATABASE_POOL_SIZE: "2" })).toThrow("DATABASE_POOL_SIZE");
+    });
+
+    it("loses a transaction that falls silent, so that its run is sold again", async () => {
+      expect(await shop.sql("SHOW idle_in_transaction_session_timeout")).toEqual([
+        { idle_in_transaction_session_timeout: "30s" },
+      ]);
+      const trip = await shop.outbound();
+      let status;
+      const silent = inTransaction(server.context.db, async (transaction) => {
+        await lockRuns(transaction, [[trip.runId]]);
+        await transaction.query("SET LOCAL idle_in_transaction_session_timeout = '100ms'");
+        ({ status } = await tryHold(server.api, places(trip)));
+      });
+      await expect(silent).rejects.toThrow();
+      expect(status).toBe(201);
+    });
+  },
+  { env: { DATABASE_POOL_SIZE: "3" } },
+);
