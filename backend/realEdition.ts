@@ -36,6 +36,12 @@ export function realServiceFaults(given: Variables): string[] {
     if (url?.protocol === "http:" && !isLoopback(url.hostname))
       faults.push(`${name}: must be https, except on loopback`);
   }
+  // The server speaks plain HTTP, so an https address means that a proxy stands in front of it.
+  if (URL.parse(given.PUBLIC_URL ?? "")?.protocol === "https:" && !given.TRUSTED_PROXIES) {
+    faults.push(
+      "TRUSTED_PROXIES: missing (the proxy that ends TLS; without it all travellers share one set of limits)",
+    );
+  }
   if (given.HOLD_SECONDS) faults.push("HOLD_SECONDS: for the demo only");
   if (given.RATE_LIMITS === "off") faults.push("RATE_LIMITS: only the demo may turn them off");
   return faults;

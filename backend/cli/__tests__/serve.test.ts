@@ -12,6 +12,8 @@ import { fromSource, runTtb, spawnTtb } from "@/__tests__/support/processes";
 import { buyTicket, GOOD_CARD, PASSENGER, writeSheet } from "@/__tests__/support/sale";
 import { ownDatabase, ownProcess } from "@/__tests__/support/untilTestEnds";
 import { listen } from "@/listener";
+import { realServiceFaults } from "@/realEdition";
+import type { Variables } from "@/settings";
 
 async function freePort() {
   const listener = await listen("127.0.0.1", 0);
@@ -27,6 +29,13 @@ it("names every missing setting at once", async () => {
   expect(faultsOf(stderr).join(" ")).toBe(
     "ADMIN_TOKEN DATABASE_URL GATEWAY_KEY GATEWAY_URL GATEWAY_WEBHOOK_SECRET MAIL_FROM PUBLIC_URL SMTP_URL",
   );
+});
+
+it("wants the proxy named when its address is https", () => {
+  const aboutProxies = (given: Variables) => realServiceFaults(given).filter((fault) => /^TRUSTED_PROXIES/.test(fault));
+  const PUBLIC_URL = "https://tickets.example.com";
+  expect(aboutProxies({ PUBLIC_URL })).toHaveLength(1);
+  expect(aboutProxies({ PUBLIC_URL, TRUSTED_PROXIES: "127.0.0.1" })).toEqual([]);
 });
 
 it("refuses settings that are not safe", async () => {

@@ -1,7 +1,15 @@
 import type { Promotion } from "@ttb/core/schemas/loyalty";
 import type { Context } from "@/context";
-import { countUses, countUsesBy, deletePromotion, selectActivePromotions } from "@/db/booking/promotions";
-import { selectPromotion, selectPromotionsWithUses, upsertPromotion, type PromotionRow } from "@/db/booking/promotions";
+import {
+  countUses,
+  countUsesBy,
+  deletePromotion,
+  selectActivePromotions,
+  selectPromotion,
+  selectPromotionsWithUses,
+  upsertPromotion,
+  type PromotionRow,
+} from "@/db/booking/promotions";
 import type { Db } from "@/db/database";
 import type { Transaction } from "@/db/transaction";
 import { Problem } from "@/problem";
@@ -9,6 +17,8 @@ import type { Customer } from "@/services/booking/ownership";
 import type { Limit } from "@/services/limits";
 
 export const WRONG_CODES: Limit = { name: "wrong-promo-codes", most: 20, seconds: 600 };
+// Mobile carriers put many guests behind one address.
+const WRONG_CODES_PER_NETWORK: Limit = { ...WRONG_CODES, most: 200 };
 
 export async function listActivePromotions({ db }: Context): Promise<Promotion[]> {
   return (await selectActivePromotions(db)).map(({ listed: _, ...promotion }) => promotion);
@@ -30,11 +40,13 @@ export async function removePromotion({ db }: Context, code: string): Promise<vo
 /** The promotion behind a typed code. Only unknown codes count towards the limit on guessing. */
 export async function findPromotion(context: Context, customer: Customer, code?: string): Promise<Promotion | null> {
   if (!code) return null;
-  const subject = customer.userId ?? customer.address;
-  await context.limits.spend(WRONG_CODES, subject);
+  const [limit, subject] = customer.userId
+    ? [WRONG_CODES, customer.userId]
+    : [WRONG_CODES_PER_NETWORK, customer.address];
+  await context.limits.spend(limit, subject);
   const promotion = await selectPromotion(context.db, code.toUpperCase());
   if (!promotion) throw new Problem("promo_unknown", "There is no such code.");
-  await context.limits.giveBack(WRONG_CODES, subject);
+  await context.limits.giveBack(limit, subject);
   return promotion;
 }
 

@@ -66,6 +66,14 @@ describeOnBoth(
       }
     });
 
+    it("leaves a guest's code usable after the typos of others at the same address", async () => {
+      const { bookings, holdToken } = await hold(server.api, places(await shop.outbound()));
+      const ask = async (promoCode: string) =>
+        (await server.api.send(quoteBooking, { params: bookings[0]!, holdToken, body: { promoCode } })).code;
+      for (let n = 0; n <= WRONG_CODES.most; n++) expect(await ask(`WRONG${n}`)).toBe("promo_unknown");
+      expect(await ask(await shop.promotion())).toBeUndefined();
+    });
+
     it("stops the guessing of codes and the trying of cards", async () => {
       const [user, real] = [await shop.user(), await shop.promotion()];
       const held = await hold(user, places(await shop.outbound()));
