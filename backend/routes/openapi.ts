@@ -1,3 +1,4 @@
+import { payBooking } from "@ttb/core/api/booking";
 import type { Access, Endpoint } from "@ttb/core/api/endpoint";
 import { problemSchema } from "@ttb/core/schemas/problem";
 import { z } from "zod";
@@ -22,6 +23,9 @@ const SECURITY: Record<Access, object[]> = {
   gateway: [{ gateway: [] }],
 };
 
+/** Paying for a guest's hold takes its token too. */
+const PAY_SECURITY = [{ user: [], hold: [] }, { user: [] }];
+
 export function describeApi(endpoints: Endpoint[], serverUrl: string): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const endpoint of endpoints) {
@@ -43,7 +47,7 @@ function describeOperation(endpoint: Endpoint): object {
   const answer = response && { "application/json": { schema: jsonSchema(response, "output") } };
   return {
     summary,
-    security: SECURITY[access],
+    security: endpoint === payBooking ? PAY_SECURITY : SECURITY[access],
     parameters: [...parameters(params, "path"), ...parameters(query, "query"), ...(idempotent ? [idempotencyKey] : [])],
     requestBody: requestBody(endpoint),
     responses: {

@@ -135,6 +135,7 @@ describeOn(
     it("is described in /openapi.json", async () => {
       const { paths } = await server.api.call(getOpenApi);
       expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(server.endpoints.length);
+      expect(paths["/bookings/{id}/pay"].post).toMatchObject({ security: [{ user: [], hold: [] }, { user: [] }] });
       expect(paths["/passengers/{id}"].put).toMatchObject({
         security: [{ user: [] }],
         parameters: [{ name: "id", in: "path", required: true }],
