@@ -12,7 +12,7 @@ import { readSeatMap } from "@/services/catalogue/seatMap";
 import { describeTrip, findTrips } from "@/services/catalogue/trips";
 import type { Limit } from "@/services/limits";
 
-export const PARTNER_CALLS: Limit = { name: "partner-calls", most: 6000, seconds: 60 };
+const PARTNER_CALLS: Limit = { name: "partner-calls", most: 6000, seconds: 60 };
 
 export function partnerRoutes(context: Context): Route[] {
   const routes = [

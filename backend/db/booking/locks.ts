@@ -3,7 +3,7 @@ import { INDEXED_PLANS } from "../transaction";
 
 // Locks are always taken in this order: catalogue, hold, runs (by id), promotion, wallet.
 
-export const CATALOGUE_LOCK = 7_420_001;
+const CATALOGUE_LOCK = 7_420_001;
 
 /** Until the transaction ends, nothing is claimed, confirmed or cancelled. */
 export const lockInventory = statement<[], never>("lock_inventory", `SELECT pg_advisory_xact_lock(${CATALOGUE_LOCK})`);

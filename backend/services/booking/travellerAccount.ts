@@ -1,11 +1,5 @@
-import type { Currency } from "@ttb/core/schemas/common";
 import { erasePassengers, selectOpenBusiness } from "@/db/booking/travellers";
 import type { Db } from "@/db/database";
-import { spendableBalance } from "@/services/points/points";
-
-export function pointsBalance(db: Db, userId: string, currency: Currency): Promise<number> {
-  return spendableBalance(db, userId, currency);
-}
 
 /** Whether the user has an upcoming trip, or a payment or refund that has not ended. */
 export async function hasOpenBusiness(db: Db, userId: string): Promise<boolean> {

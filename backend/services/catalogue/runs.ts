@@ -1,4 +1,3 @@
-import { dayNumberOf } from "@ttb/core/rules/time";
 import { parseRunId, runIdOf } from "./ids";
 import { workingOn, type LoadedService, type Working } from "./network";
 import type { LoadedPattern } from "./storage/parts";
@@ -33,15 +32,4 @@ export function runById(snapshot: Snapshot, runId: string): Run | undefined {
   const parsed = parseRunId(runId);
   const service = parsed && snapshot.network.services.get(parsed.serviceId);
   return service && runOf(service, parsed.day);
-}
-
-/** `date` is the service day. */
-export function findRun(
-  snapshot: Snapshot,
-  { operatorId, serviceNumber, date }: { operatorId: string; serviceNumber: string; date: string },
-): Run | undefined {
-  return snapshot.network.byOperator
-    .get(operatorId)
-    ?.filter((service) => service.number === serviceNumber)
-    .flatMap((service) => runOf(service, dayNumberOf(date)) ?? [])[0];
 }

@@ -10,7 +10,7 @@ import {
 import type { Db } from "@/db/database";
 import type { Span } from "@/services/inventory/offer";
 import { retimeBooking } from "@/services/inventory/retime";
-import { entryOf } from "@/utils/entryOf";
+import { groupBy } from "@/utils/collections";
 import type { TimetableError } from "./checkTimetable";
 import { runById, type Run } from "../runs";
 import type { Snapshot } from "../snapshot";
@@ -152,10 +152,4 @@ function refusal({ id, service, day }: Run, faults: string[]): TimetableError {
       `${service.operator.name} ${service.number} on ${dateOfDay(day)} has seats sold, held or blocked, and ${shown}. ` +
       `Keep that run as it is, or first cancel it with full refunds: POST /admin/runs/${id}/cancel`,
   };
-}
-
-function groupBy<T, Key>(items: T[], keyOf: (item: T) => Key): Map<Key, T[]> {
-  const groups = new Map<Key, T[]>();
-  for (const item of items) entryOf(groups, keyOf(item), () => []).push(item);
-  return groups;
 }
