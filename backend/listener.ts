@@ -25,7 +25,11 @@ export async function listen(host: string, port: number): Promise<Listener> {
   class AppRequest extends IncomingMessage {}
   class AppResponse extends ServerResponse {}
   const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, IncomingMessage: AppRequest, ServerResponse: AppResponse as typeof ServerResponse },
+    {
+      keepAliveTimeout: KEEP_ALIVE_MS,
+      IncomingMessage: AppRequest,
+      ServerResponse: AppResponse as typeof ServerResponse,
+    },
     (req, res) => answer(req, res),
   );
   server.maxConnections = MOST_CONNECTIONS;

@@ -1,12 +1,33 @@
+import { createBatcher } from "@/utils/batcher";
+import { oncePer } from "@/utils/oncePer";
 import type { Db } from "../database";
 import { asUuid, secondsFromNow } from "../expressions";
 import { statement } from "../statement";
 
-export const selectLiveSession = statement<[tokenHash: string], { userId: string; secondsLeft: number }>(
-  "live_session",
-  `SELECT user_id AS "userId", extract(epoch FROM expires_at - now()) AS "secondsLeft"
-   FROM sessions WHERE token_hash = $1 AND expires_at > now()`,
+interface LiveSession {
+  tokenHash: string;
+  userId: string;
+  secondsLeft: number;
+}
+
+const selectLiveSessions = statement<[tokenHashes: string[]], LiveSession>(
+  "live_sessions",
+  `SELECT token_hash AS "tokenHash", user_id AS "userId", extract(epoch FROM expires_at - now()) AS "secondsLeft"
+   FROM unnest($1::text[]) AS wanted,
+     LATERAL (SELECT * FROM sessions WHERE token_hash = wanted AND expires_at > now() LIMIT 1) AS session`,
 );
+
+const batcherOf = oncePer((db: Db) =>
+  createBatcher<string, LiveSession | undefined>({ inFlight: 1, size: 200 }, async (tokenHashes) => {
+    const live = new Map((await selectLiveSessions(db, [tokenHashes])).map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => live.get(tokenHash));
+  }),
+);
+
+/** Concurrent calls share one query. Nothing is cached, so a revoked session ends at once. */
+export function selectLiveSession(db: Db, tokenHash: string): Promise<LiveSession | undefined> {
+  return batcherOf(db)(tokenHash);
+}
 
 export async function insertSession(db: Db, tokenHash: string, userId: string, seconds: number): Promise<void> {
   await db

@@ -34,9 +34,8 @@ export interface Quota {
 }
 
 export interface HoldOrder {
+  /** One that comes from an idempotency key may exist already. */
   id: string;
-  /** Whether the id comes from an idempotency key, and so may exist already. */
-  keyed: boolean;
   tokenHash: string;
   requestHash: string;
   userId: string | null;
@@ -56,10 +55,10 @@ export type Placement =
   | { outcome: "repeated" | "stale_catalogue" | "sales_closed" | "too_many_holds" | "seat_taken" };
 
 // Sales travel as lines of text, which spares PostgreSQL building a tree of each.
-const placeHolds = statement<[runIds: string[], orders: string, sales: string], { placement: Placement }>(
-  "place_holds",
-  "SELECT place_holds($1, $2, string_to_array($3, chr(10))) AS placement",
-);
+const placeHolds = statement<
+  [holdIds: string[], runIds: string[], orders: string, sales: string],
+  { placement: Placement }
+>("place_holds", "SELECT place_holds($1, $2, $3, string_to_array($4, chr(10))) AS placement");
 
 const batcherOf = oncePer((db: Database) =>
   createBatcher<HoldOrder, Placement>({ inFlight: 1, size: 100 }, async (orders) => {
@@ -69,7 +68,12 @@ const batcherOf = oncePer((db: Database) =>
       bookings: order.bookings.map((booking) => ({ ...booking, sale: sales.push(JSON.stringify(booking.sale)) })),
     }));
     const runIds = orders.flatMap((order) => order.bookings.map((booking) => booking.runId));
-    const rows = await placeHolds(db, [runIds, JSON.stringify(lean), sales.join("\n")]);
+    const rows = await placeHolds(db, [
+      orders.map((order) => order.id),
+      runIds,
+      JSON.stringify(lean),
+      sales.join("\n"),
+    ]);
     return rows.map((row) => row.placement);
   }),
 );

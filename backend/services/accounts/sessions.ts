@@ -22,7 +22,7 @@ export async function startSession(db: Db, userId: string): Promise<string> {
 
 export async function findSessionUserId(db: Db, token: string): Promise<string | undefined> {
   const tokenHash = hashToken(token);
-  const [session] = await selectLiveSession(db, [tokenHash]);
+  const session = await selectLiveSession(db, tokenHash);
   // Extending once a day spares every other call a write.
   if (session && session.secondsLeft < SESSION_SECONDS - DAY_SECONDS)
     await extendSession(db, tokenHash, SESSION_SECONDS);

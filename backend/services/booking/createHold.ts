@@ -30,7 +30,6 @@ export async function createHold(context: Context, customer: Customer, items: Ho
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const order: HoldOrder = {
       id: key?.id ?? newId(),
-      keyed: key !== undefined,
       tokenHash: hashToken(holdToken),
       requestHash: key?.requestHash ?? "",
       userId: customer.userId ?? null,
