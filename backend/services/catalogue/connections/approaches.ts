@@ -1,4 +1,7 @@
+import { sum } from "@ttb/core/rules/money";
+import { LRUCache } from "lru-cache";
 import { entryOf } from "@/utils/entryOf";
+import { oncePer } from "@/utils/oncePer";
 import { changeMsAfter, stopsNear, transferMs } from "./changeTimes";
 import type { Link } from "../network";
 import type { Search } from "../search";
@@ -18,15 +21,13 @@ export interface Approach {
   leastMs: number;
 }
 
-/** Which links can still reach a search's destination, and how soon at best. It knows nothing of clock times. */
+/** Which links can still reach a search's destination, and how soon at best. It knows nothing of clock times or origins. */
 export class Approaches {
-  private readonly origins: Set<CataloguePlace>;
   private readonly destinations: Set<CataloguePlace>;
   private readonly withOneLeg = new Map<CataloguePlace, Approach[]>();
   private readonly withTwoLegs = new Map<CataloguePlace, Approach[]>();
 
-  constructor(private readonly search: Search) {
-    this.origins = new Set(search.origins);
+  constructor(private readonly search: Pick<Search, "snapshot" | "mode" | "network" | "destinations">) {
     this.destinations = new Set(search.destinations);
     const lastLinks = search.destinations.flatMap((stop) => search.network.arriving.get(stop) ?? []);
     for (const link of lastLinks.filter(({ from }) => !this.destinations.has(from))) {
@@ -62,7 +63,7 @@ export class Approaches {
     let [changeMs, restMs] = [0, 0];
     const isLast = this.destinations.has(link.to);
     if (!isLast) {
-      const next = this.origins.has(link.to) ? undefined : this.after(link.to, legsAfter)[0];
+      const next = this.after(link.to, legsAfter)[0];
       if (!next) return undefined;
       changeMs = changeMsAfter(this.search.snapshot, this.search.mode, link);
       restMs = changeMs + next.leastMs;
@@ -70,6 +71,27 @@ export class Approaches {
     const transfer = transferMs(arrival, link.from);
     return { link, transferMs: transfer, changeMs, isLast, restMs, leastMs: transfer + link.quickestMs + restMs };
   }
+}
+
+/** A destination takes at most an approach for each link, so this is about 40 MB at the very most. */
+const MOST_CACHED_LINKS = 500_000;
+
+const cacheOf = oncePer<Search["snapshot"], LRUCache<string, Approaches>>(
+  () => new LRUCache({ maxSize: MOST_CACHED_LINKS }),
+);
+
+/** Searches for one destination share what they work out. */
+export function approachesFor(search: Search): Approaches {
+  const { arriving, leaving } = search.network;
+  const served = search.destinations.filter((stop) => arriving.has(stop) || leaving.has(stop));
+  const key = `${search.mode} ${served.map((stop) => stop.id).join()}`;
+  const cache = cacheOf(search.snapshot);
+  let approaches = cache.get(key);
+  if (!approaches) {
+    approaches = new Approaches(search);
+    cache.set(key, approaches, { size: 1 + sum([...arriving.values()].map((links) => links.length)) });
+  }
+  return approaches;
 }
 
 function quickestFirst(a: Approach, b: Approach): number {

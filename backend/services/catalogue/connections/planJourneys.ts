@@ -1,6 +1,6 @@
 import { DAY_MS } from "@ttb/core/rules/time";
 import { entryOf } from "@/utils/entryOf";
-import { Approaches, type Approach } from "./approaches";
+import { approachesFor, type Approach, type Approaches } from "./approaches";
 import type { Link } from "../network";
 import { collectRides, ridesOn, type Ride } from "../rides";
 import type { Search } from "../search";
@@ -25,7 +25,7 @@ interface FirstLeg {
  * the journey in hand, which is given up as soon as it cannot arrive, or reach a stop, sooner with as few legs.
  */
 export function planJourneys(search: Search, isUsable: (ride: Ride) => boolean): Ride[][] {
-  const approaches = new Approaches(search);
+  const approaches = approachesFor(search);
   const clock = clockOf(search.origins[0]!.timeZone);
   /** By number of legs, the earliest arrival with at most that many, and the same for being ready to go on from a stop. */
   const arrivals = new Array<number>(MOST_LEGS + 1).fill(clock.midnight(search.day + HORIZON_DAYS));
@@ -38,6 +38,7 @@ export function planJourneys(search: Search, isUsable: (ride: Ride) => boolean):
       if (improve(arrivals, legs.length, ready)) found.push(legs);
       return;
     }
+    if (search.origins.includes(link.to)) return;
     if (!readiness.has(link.to)) readiness.set(link.to, new Array<number>(MOST_LEGS).fill(Infinity));
     if (!improve(readiness.get(link.to)!, legs.length, ready)) return;
 
