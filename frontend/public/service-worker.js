@@ -3,9 +3,9 @@ const CACHE = "ttb-app";
 const PAGE = self.registration.scope;
 const PATIENCE_MS = 3000;
 
-// Every exported file but the page has a hash in its name, so a cached one is never stale.
+// Every exported file but the page and its icon has a hash in its name, so a cached one is never stale.
 const SCRIPT_PATH = /\/app\/_expo\/static\/[^"]+/g;
-const ASSET_PATH = /\/app\/assets\/[^"]+\.(?:ttf|png)/g;
+const ASSET_PATH = /\/app\/(?:assets\/[^"]+\.(?:ttf|png)|favicon\.ico)/g;
 
 async function cached(cache, path) {
   if (!(await cache.match(path, { ignoreVary: true }))) await cache.add(path);
@@ -21,7 +21,7 @@ async function keepRelease(page) {
   if (html === (await (await cache.match(PAGE, { ignoreVary: true }))?.text())) return;
 
   const sources = await Promise.all(scripts.map(async (path) => (await cached(cache, path)).text()));
-  const assets = new Set(sources.flatMap((source) => source.match(ASSET_PATH) ?? []));
+  const assets = new Set([html, ...sources].flatMap((source) => source.match(ASSET_PATH) ?? []));
   await Promise.all([...assets].map((path) => cached(cache, path)));
   await cache.put(PAGE, page);
 

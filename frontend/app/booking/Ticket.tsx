@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { serverNow } from "@/api/serverClock";
 import type { ScreenProps } from "@/app/navigation";
 import { Amounts } from "@/components/booking/Amounts";
 import { PersonLine } from "@/components/booking/PersonLine";
@@ -18,6 +17,7 @@ import { SignInPrompt } from "@/components/tickets/SignInPrompt";
 import { TicketFace } from "@/components/tickets/TicketFace";
 import { TicketRoute } from "@/components/tickets/TicketRoute";
 import { useOnline } from "@/hooks/useOnline";
+import { useServerNow } from "@/hooks/useServerNow";
 import { useTicketSync } from "@/hooks/useTicketSync";
 import { useFormat } from "@/i18n/useFormat";
 import { useTickets } from "@/stores/tickets";
@@ -28,6 +28,7 @@ export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const now = useServerNow();
   const sync = useTicketSync();
   const demo = useTickets((tickets) => tickets.demo);
   const booking = useTickets((tickets) => tickets.bookings.find(({ id }) => id === route.params.bookingId));
@@ -49,7 +50,7 @@ export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactEleme
     );
   }
 
-  const offer = openCancellation(booking, serverNow());
+  const offer = openCancellation(booking, now);
   const operator = operatorOf(booking);
 
   return (

@@ -2,7 +2,6 @@ import { useFocusEffect } from "@react-navigation/native";
 import type { Booking } from "@ttb/core/schemas/booking";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { serverNow } from "@/api/serverClock";
 import type { TabProps } from "@/app/navigation";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
@@ -14,6 +13,7 @@ import { Segments } from "@/components/common/Segments";
 import { BookingCard } from "@/components/tickets/BookingCard";
 import { SignInPrompt } from "@/components/tickets/SignInPrompt";
 import { useOnline } from "@/hooks/useOnline";
+import { useServerNow } from "@/hooks/useServerNow";
 import { useTicketSync } from "@/hooks/useTicketSync";
 import { useTickets } from "@/stores/tickets";
 import { splitTrips } from "@/utils/bookings";
@@ -23,6 +23,7 @@ const PERIODS = ["upcoming", "past"] as const;
 export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const now = useServerNow();
   const bookings = useTickets((tickets) => tickets.bookings);
   const sync = useTicketSync();
   const { isEnabled: signedIn, refetch } = sync;
@@ -84,7 +85,7 @@ export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
       }
     >
       <List
-        data={splitTrips(bookings, serverNow())[period]}
+        data={splitTrips(bookings, now)[period]}
         keyExtractor={(booking) => booking.id}
         renderItem={({ item }) => <BookingCard booking={item} onPress={() => open(item)} />}
         ListEmptyComponent={bookings.length > 0 ? empty : <QueryState query={sync}>{() => empty}</QueryState>}

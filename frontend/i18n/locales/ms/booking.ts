@@ -115,7 +115,7 @@ export const booking: typeof en = {
   stepAdvice:
     "Tambang ini dalam mata wang berbeza, jadi {{later}} dibayar selepas ini. Jika masa tamat di pertengahan, bayaran ini boleh dikembalikan sepenuhnya.",
   lastStepAdvice: "Yang lain sudah dibayar. Bayaran ini melengkapkan tempahan anda.",
-  expired: "Masa tahanan telah tamat",
+  expired: "Tempoh simpanan telah tamat",
   expiredAdvice: "Tempat itu dijual semula. Anda boleh menahannya lagi jika masih kosong.",
   halfPaidAdvice: "Hanya sebahagian dibayar. Tahan bakinya semula, atau minta bayaran balik penuh.",
   holdAgain: "Tahan semula",
@@ -135,9 +135,9 @@ export const booking: typeof en = {
       "Jangan bayar lagi. Skrin ini berubah sebaik ada jawapan, dan keputusannya juga ada dalam Perjalanan Saya.",
     confirmed: "Tiket anda disimpan pada peranti ini dan boleh dibuka di luar talian.",
     nextStep: "Bakinya dalam mata wang lain. Bayar sebelum masa tamat.",
-    halfPaid: "Masa tahanan tamat sebelum baki dibayar. Tiket yang telah dibayar masih sah.",
+    halfPaid: "Tempoh simpanan tamat sebelum baki dibayar. Tiket yang telah dibayar masih sah.",
     failed: "Tiada caj dikenakan. Tempat anda ditahan sehingga masa tamat.",
-    expired: "Masa tahanan tamat sebelum bayaran diterima. Wang yang lewat tiba dikembalikan sepenuhnya.",
+    expired: "Tempoh simpanan tamat sebelum bayaran diterima. Wang yang lewat tiba dikembalikan sepenuhnya.",
     cancelled: "Bayaran balik dibuat melalui cara anda membayar.",
   },
   failures: {

@@ -29,7 +29,7 @@ export const errors: typeof en = {
   sales_closed: "Jualan telah ditutup. Pilih masa lain.",
   legs_overlap: "Setiap perjalanan mesti bertolak selepas yang sebelumnya tiba.",
   too_many_holds: "Terlalu banyak tempahan menunggu bayaran. Selesaikan satu, atau tunggu beberapa minit.",
-  hold_expired: "Masa tahanan telah tamat. Mulakan semula untuk menempah.",
+  hold_expired: "Tempoh simpanan telah tamat. Mulakan semula untuk menempah.",
   payment_pending: "Satu bayaran masih disemak. Tunggu keputusannya.",
   already_paid: "Ini sudah dibayar. Lihat dalam Perjalanan Saya.",
   passenger_count: "Bilangan penumpang tidak sepadan dengan tempahan.",

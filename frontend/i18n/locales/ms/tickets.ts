@@ -50,7 +50,7 @@ export const tickets: typeof en = {
   },
   refundFailedAdvice: "Wang itu masih hak anda. Hantar rujukan tempahan melalui Maklum Balas.",
   refundReasons: {
-    late_payment: "Bayaran tiba selepas masa tahanan tamat.",
+    late_payment: "Bayaran tiba selepas tempoh simpanan tamat.",
     duplicate_payment: "Tempahan ini dibayar dua kali.",
   },
   cancel: "Batalkan tempahan",

@@ -1,0 +1,28 @@
+import { beforeAll, expect, it } from "vitest";
+import { importSmallOperator } from "../support/smallOperator";
+import * as steps from "../support/steps";
+import { describeApp } from "../support/suite";
+
+describeApp("a hold that lapses", { empty: true, env: { HOLD_SECONDS: "40" } }, (app) => {
+  beforeAll(() => importSmallOperator(app.demo));
+
+  it("offers all of a half-paid return back, whatever the policy", async () => {
+    const phone = await app.newPhone();
+    await steps.openSignedIn(phone);
+    const dates = { date: steps.inDays(3), returnDate: steps.inDays(5) };
+    await steps.openDepartures(phone, { from: "my-kuala-lumpur", to: "sg-singapore", ...dates });
+    await steps.chooseDeparture(phone, "RM60.00");
+    await steps.chooseDeparture(phone, "S$30.00");
+    await steps.chooseSeats(phone);
+    await phone.see("Trip 2 of 2");
+    await steps.chooseSeats(phone);
+    await steps.enterPassengers(phone, [{ passportExpiry: steps.inDays(900) }]);
+    await phone.see("Payment 1 of 2, in MYR");
+    await steps.payByCard(phone);
+    await phone.button("Refund the paid part").waitFor({ timeout: 60_000 });
+    await phone.tap("Refund the paid part");
+    await phone.tap("Cancel and refund RM60.00");
+    await phone.see("RM60.00 refunded");
+    expect(await phone.storage()).not.toContain("A12345678");
+  });
+});
