@@ -36,7 +36,7 @@ export async function createHold(context: Context, customer: Customer, items: Ho
       partnerId: customer.partnerId ?? null,
       quotas: context.settings.rateLimits ? quotasOf(customer) : [],
       seconds: context.settings.holdSeconds,
-      ...(await orderItems(context, items)),
+      ...orderItems(context, items),
     };
     // Two references can coincide, which undoes the batch. The next try draws new ones.
     const placement = await placeHold(context.db, order).catch((error: unknown) => {

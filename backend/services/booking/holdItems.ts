@@ -15,7 +15,7 @@ const OFFER_FINDERS = { trip: tripOffer, car: carOffer, tour: tourOffer };
 type OrderedItems = Pick<HoldOrder, "catalogueVersion" | "opensAt" | "closesAt" | "quantity" | "bookings" | "parts">;
 
 /** Checks what was asked against the catalogue, and says what to claim and what to record. */
-export async function orderItems(context: Context, items: HoldItem[]): Promise<OrderedItems> {
+export function orderItems(context: Context, items: HoldItem[]): OrderedItems {
   const catalogueVersion = context.catalogue.version;
   const quantity = partySize(items);
   const offers: Offer[] = [];
@@ -23,7 +23,7 @@ export async function orderItems(context: Context, items: HoldItem[]): Promise<O
   const parts: ClaimPart[] = [];
 
   for (const item of items) {
-    const offer = await OFFER_FINDERS[item.itemType](context, item.itemId);
+    const offer = OFFER_FINDERS[item.itemType](context, item.itemId);
     const { runId, span, currency, seatChange } = offer;
     const [id, units] = [newId(), wantedUnits(item, offer)];
     const claim = (from: number, to: number): number => parts.push({ bookingId: id, runId, from, to, units }) - 1;

@@ -11,7 +11,7 @@ import { requireRunId } from "./runs";
 
 /** Once the run is marked, nothing on it is held or confirmed. A job does the rest if this call is cut short. */
 export async function cancelRun(context: Context, id: string): Promise<string[]> {
-  const runId = await requireRunId(context, id);
+  const runId = requireRunId(context, id);
   await markRunCancelled(context.db, [runId]);
   return refundStranded(context, runId);
 }

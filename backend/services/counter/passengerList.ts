@@ -15,7 +15,7 @@ const BYTE_ORDER_MARK = "\uFEFF";
 const bySeat = new Intl.Collator("en", { numeric: true });
 
 export async function passengerListCsv(context: Context, id: string): Promise<string> {
-  const parties = await selectParties(context.db, [await requireRunId(context, id)]);
+  const parties = await selectParties(context.db, [requireRunId(context, id)]);
   const rows = parties.flatMap(rowsOf).sort((a, b) => bySeat.compare(a[0]!, b[0]!));
   return `${BYTE_ORDER_MARK}${Papa.unparse([COLUMNS, ...rows], { escapeFormulae: NOT_TEXT })}\r\n`;
 }

@@ -63,11 +63,11 @@ export function wholeSpan({ pattern }: Run): Span {
 }
 
 /** Takes the id of a run, of a car listing, or of a tour's start. */
-export async function requireRunId(context: Context, id: string): Promise<string> {
+export function requireRunId(context: Context, id: string): string {
   const snapshot = context.catalogue.current;
   if (runById(snapshot, id) || snapshot.stock.cars.has(id)) return id;
   try {
-    return (await tourOffer(context, id)).runId;
+    return tourOffer(context, id).runId;
   } catch (error) {
     throw error instanceof Problem ? unknownRun() : error;
   }

@@ -17,7 +17,7 @@ type Result = EndpointOutput<typeof checkTicketEndpoint>;
 const LATEST_DELAY_MS = 12 * HOUR_MS;
 
 export async function checkTicket(context: Context, { code, runId, board }: Request): Promise<Result> {
-  const expectedRunId = runId && (await requireRunId(context, runId));
+  const expectedRunId = runId && requireRunId(context, runId);
   const [ticket] = await selectTicket(context.db, [code]);
   if (!ticket) return { valid: false, verdict: "unknown", booking: null };
   return inTransaction(context.db, async (transaction) => {
