@@ -8,6 +8,7 @@ import { expect, it } from "vitest";
 import { ADMIN_TOKEN, type ApiClient } from "@/__tests__/support/client";
 import { ROOT } from "@/__tests__/support/databases";
 import { describeOnBoth } from "@/__tests__/support/server";
+import { MOST_LIVE_HOLDS } from "../createHold";
 import { openShop, party, places, seats, tryHold, tryPay } from "./shop";
 
 const HAS_CURL = spawnSync("bash", ["-c", "curl --version"]).status === 0;
@@ -86,3 +87,33 @@ describeOnBoth("the partner API", (server) => {
     expect((await user.send(api.getBooking, { params })).status).toBe(401);
   });
 });
+
+describeOnBoth(
+  "a partner's limits",
+  (server) => {
+    const shop = openShop(server);
+
+    it("stop its calls past 6,000 a minute, and no other partner's", async () => {
+      const [busy, other] = [await shop.partner(), await shop.partner()];
+      const search = async (partner: ApiClient) =>
+        (await partner.send(api.searchPlaces, { query: { q: "kl" } })).status;
+      await search(busy);
+      await shop.sql("UPDATE rate_limits SET used = 5999 WHERE key LIKE 'partner-calls:%'");
+      expect([await search(busy), await search(busy), await search(other)]).toEqual([200, 429, 200]);
+    });
+
+    it("count its live holds by its key, and leave its address free for travellers", async () => {
+      const [trip, partner] = [await shop.outbound(), await shop.partner()];
+      const body = { items: [places(trip)] };
+      const { id } = await partner.call(api.createHold, { body });
+      await shop.sql(
+        `INSERT INTO hold_quotas SELECT subject, expires_at + n * interval '1 ms', hold_id
+         FROM hold_quotas, generate_series(1, $2::int) AS n WHERE hold_id = $1`,
+        [id, MOST_LIVE_HOLDS.partner - 1],
+      );
+      expect((await partner.send(api.createHold, { body })).code).toBe("too_many_holds");
+      expect((await tryHold(server.api, places(trip))).status).toBe(201);
+    });
+  },
+  { env: { RATE_LIMITS: "on" } },
+);

@@ -80,6 +80,8 @@ describeOnBoth("car rental", (server) => {
       (await tryHold(server.api, rental({ id: [id, ...times].join("~") }))).code;
     expect(await refusal(at(0, "10:00"), at(31, "10:00"))).toBe("rental_period");
     expect(await refusal(at(-9, "10:00"), at(0, "10:00"))).toBe("sales_closed");
+    // Its minutes since 1970 do not fit the database's integers, and an error there would fail other people's holds.
+    expect(await refusal("9999-01-01T10:00", "9999-01-02T10:00")).toBe("sales_closed");
     expect(await refusal("2031-02-30T10:00", "2031-03-04T10:00")).toBe("not_found");
   });
 
