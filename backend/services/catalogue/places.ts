@@ -61,7 +61,7 @@ function rankPlaces(snapshot: Snapshot, { q, mode, from: fromId }: PlaceQuery): 
   const reachable = from && reachablePlaces(snapshot, from, mode);
   const fits = q.trim()
     ? typedFits(snapshot, foldWords(q), mode)
-    : popularFits(snapshot, reachable ?? candidatesOf(snapshot, mode));
+    : popularFits(snapshot, reachable ?? candidatesOf(snapshot, mode), mode);
   return [...fits]
     .filter(([place]) => !from || !isSamePlace(from, place))
     .map(([place, fit]) => ({
@@ -89,10 +89,11 @@ function typedFits(snapshot: Snapshot, words: string[], mode: Mode | undefined):
   return fits;
 }
 
-/** A city stands for its stops. */
-function popularFits({ places }: Snapshot, candidates: Iterable<CataloguePlace>): Fits {
+/** A city stands for its stops. Size alone would put a capital's suburbs above the hubs, so direct routes count too. */
+function popularFits(snapshot: Snapshot, candidates: Iterable<CataloguePlace>, mode: Mode | undefined): Fits {
+  const { places } = snapshot;
   const destinations = [...candidates].filter((place) => place.attraction || places.areaOf(place) === place);
-  return new Map(destinations.map((place) => [place, 0]));
+  return new Map(destinations.map((place) => [place, 2 * Math.log10(reachablePlaces(snapshot, place, mode).size + 1)]));
 }
 
 function candidatesOf(snapshot: Snapshot, mode: Mode | undefined): Iterable<CataloguePlace> {
