@@ -22,6 +22,13 @@ const drawback = ({ seat }: Spot): number =>
 
 const cost = (group: Spot[]): number => sum(group.map((a) => drawback(a) + sum(group.map((b) => distance(a, b)))));
 
+/** Costs are rounded, so that equal groups tie and the first one wins. */
+function cheapest(groups: Spot[][]): Spot[] {
+  return groups
+    .map((group) => ({ group, cost: Math.round(cost(group) * 100) }))
+    .reduce((a, b) => (b.cost < a.cost ? b : a)).group;
+}
+
 /** Adds, one at a time, the spot that is closest to those already taken. */
 function growFrom(anchor: Spot, spots: Spot[], size: number): Spot[] {
   const group = [anchor];
@@ -30,6 +37,16 @@ function growFrom(anchor: Spot, spots: Spot[], size: number): Spot[] {
     group.push(spots.filter((spot) => !group.includes(spot)).reduce((a, b) => (pull(b) < pull(a) ? b : a)));
   }
   return group;
+}
+
+/** Growing fills a row before it starts the next, and so can leave one of the party alone. Swaps mend that. */
+function tighten(group: Spot[], spots: Spot[]): Spot[] {
+  const others = spots.filter((spot) => !group.includes(spot));
+  const swaps = group.flatMap((leaving) =>
+    others.map((spot) => group.map((member) => (member === leaving ? spot : member))),
+  );
+  const best = cheapest([group, ...swaps]);
+  return best === group ? group : tighten(best, spots);
 }
 
 /** The free seats that keep a party closest together, nearest the front. Empty when too few are free. */
@@ -45,11 +62,6 @@ export function bestGroup({ seats, sections }: SeatMap, size: number): Seat[] {
   );
   if (spots.length < size) return [];
 
-  const groups = spots.map((anchor) => {
-    const group = growFrom(anchor, spots, size);
-    // Rounded, so that equal groups tie and the front one wins.
-    return { group, cost: Math.round(cost(group) * 100) };
-  });
-  const best = groups.reduce((a, b) => (b.cost < a.cost ? b : a));
-  return spots.filter((spot) => best.group.includes(spot)).map((spot) => spot.seat);
+  const best = tighten(cheapest(spots.map((anchor) => growFrom(anchor, spots, size))), spots);
+  return spots.filter((spot) => best.includes(spot)).map((spot) => spot.seat);
 }

@@ -88,6 +88,10 @@ describe("seating a party together", () => {
     expect(codes(4, ".. ..", ".. ..", ".. ..")).toEqual(["1A", "1B", "1C", "1D"]);
   });
 
+  it("seats four as two pairs where a row has only three seats", () => {
+    expect(codes(4, ".. .x", ".. .x", ".. .x")).toEqual(["1A", "1B", "2A", "2B"]);
+  });
+
   it("leaves accessible seats until last", () => {
     expect(codes(2, "aa xx", ".x x.")).toEqual(["2A", "2D"]);
     expect(codes(2, "aa xx")).toEqual(["1A", "1B"]);
