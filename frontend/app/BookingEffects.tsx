@@ -1,4 +1,4 @@
-import type { NavigationState } from "@react-navigation/native";
+import { CommonActions, type NavigationState } from "@react-navigation/native";
 import { useEffect } from "react";
 import { abandonDraft, useBookingUpkeep } from "@/hooks/useBookingUpkeep";
 import { useDraft } from "@/stores/draft";
@@ -17,13 +17,18 @@ function openSignIn(): void {
 
 /** Once all is paid there is nothing to go back to but the tabs. */
 function showConfirmation(bookingId: string): void {
-  const routes = openRoutes();
-  const result = routes.find(({ name }) => name === "PaymentResult") ?? {
-    name: "PaymentResult",
-    params: { bookingId },
-  };
-  const kept = [...routes.slice(0, 1), result];
-  navigationRef.reset({ index: 1, routes: kept } as Parameters<typeof navigationRef.reset>[0]);
+  // A browser's history is wound back too only if the stack keeps its key.
+  navigationRef.dispatch((stack) => {
+    const result = stack.routes.find(({ name }) => name === "PaymentResult") ?? {
+      name: "PaymentResult",
+      params: { bookingId },
+    };
+    return CommonActions.reset({
+      ...stack,
+      index: 1,
+      routes: [...stack.routes.slice(0, 1), result],
+    } as NavigationState);
+  });
 }
 
 /** What the booking flow does whichever screen is open. */
