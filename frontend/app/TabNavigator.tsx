@@ -34,6 +34,8 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
+        // The bar's height is fixed, as it is in the phone's own apps.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...font, fontWeight: "normal", lineHeight: 18 },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}

@@ -62,24 +62,25 @@ function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactEle
     </>
   );
 
+  const header = (
+    <>
+      <LegSummary trip={trip} />
+      {!online && <OfflineBanner />}
+      {classes.length > 1 && (
+        <ClassPicker
+          classes={classes}
+          tripId={trip.id}
+          onChange={(other) => useSelection.setState(withLegReplaced(selection, trip.id, other))}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen
       title={t("seats.title", { count: passengers })}
       subtitle={steps > 1 ? t("seats.step", { step: step + 1, steps }) : undefined}
       onBack={navigation.goBack}
-      top={
-        <>
-          <LegSummary trip={trip} />
-          {!online && map.data && <OfflineBanner />}
-          {classes.length > 1 && (
-            <ClassPicker
-              classes={classes}
-              tripId={trip.id}
-              onChange={(other) => useSelection.setState(withLegReplaced(selection, trip.id, other))}
-            />
-          )}
-        </>
-      }
       scroll={false}
       footer={
         <ActionBar summary={summary}>
@@ -95,6 +96,7 @@ function SeatStep({ navigation, route, trip }: Props & { trip: Trip }): ReactEle
       <QueryState query={map}>
         {(seatMap) => (
           <SeatPicker
+            header={header}
             mode={trip.mode}
             map={seatMap}
             passengers={passengers}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "@/theme/tokens";
+import { useLargeText } from "@/theme/useLargeText";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -18,6 +19,7 @@ interface Props {
 export function Banner({ title, message, tone = "info", icon, action }: Props): ReactElement {
   const { fill, ink } = tones[tone];
   const urgent = tone === "danger";
+  const stacked = useLargeText();
   return (
     <Row role={urgent ? "alert" : undefined} style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon ?? (urgent ? "alert-circle-outline" : "information-circle-outline")} color={ink} />
@@ -26,8 +28,9 @@ export function Banner({ title, message, tone = "info", icon, action }: Props): 
           {title}
         </AppText>
         {message ? <AppText variant="row">{message}</AppText> : null}
+        {action && stacked && <Button variant="link" style={styles.actionBelow} {...action} />}
       </View>
-      {action && <Button variant="link" style={styles.action} {...action} />}
+      {action && !stacked && <Button variant="link" style={styles.action} {...action} />}
     </Row>
   );
 }
@@ -36,4 +39,5 @@ const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: radius.field },
   text: { flex: 1 },
   action: { maxWidth: "45%", marginVertical: -space.sm, marginRight: -space.xs },
+  actionBelow: { alignSelf: "flex-start", marginLeft: -space.sm },
 });

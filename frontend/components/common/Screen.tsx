@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, size, space } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
+
+/** The header is pinned, so it grows less than the text that scrolls under it. */
+const MAX_HEADER_SCALE = 1.4;
 
 interface Props {
   title: string;
@@ -19,12 +22,11 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself; it then gets no padding either. */
   scroll?: boolean;
-  refreshControl?: ScrollViewProps["refreshControl"];
   children?: ReactNode;
 }
 
 export function Screen(props: Props): ReactElement {
-  const { title, subtitle, onBack, headerRight, top, footer, scroll = true, refreshControl, children } = props;
+  const { title, subtitle, onBack, headerRight, top, footer, scroll = true, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // On a tab, the tab bar already covers the home indicator.
@@ -36,11 +38,17 @@ export function Screen(props: Props): ReactElement {
         <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-back" label={t("common.back")} color="text" onPress={() => onBack()} />}
           <View style={styles.fill}>
-            <AppText role="heading" aria-level={1} variant={onBack ? "title" : "display"} numberOfLines={2}>
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant={onBack ? "title" : "display"}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="secondary">
+              <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_HEADER_SCALE}>
                 {subtitle}
               </AppText>
             ) : null}
@@ -49,11 +57,7 @@ export function Screen(props: Props): ReactElement {
         </Row>
         {top ? <View style={styles.top}>{top}</View> : null}
         {scroll ? (
-          <ScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-          >
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
         ) : (

@@ -2,7 +2,10 @@ import SegmentedControl from "@react-native-segmented-control/segmented-control"
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 import { colors } from "@/theme/tokens";
+import { useLargeText } from "@/theme/useLargeText";
 import { useFont } from "./AppText";
+import { Chip } from "./Chip";
+import { Row } from "./Row";
 
 const HEIGHT = 45;
 
@@ -20,7 +23,21 @@ export function Segments<Value>({ label, options, value, onChange, style }: Prop
   const active = useFont("row", "semibold");
   const labels = options.map((option) => option.label);
   const index = options.findIndex((option) => option.value === value);
-
+  if (useLargeText()) {
+    return (
+      <Row wrap role="radiogroup" aria-label={label} style={style}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    );
+  }
   return (
     // Browsers are not told which segment is selected, so the group's label says it.
     <View role="group" aria-label={`${label}: ${labels[index]}`} style={style}>

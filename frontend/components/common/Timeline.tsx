@@ -2,7 +2,7 @@ import { offsetMinutesOf } from "@ttb/core/rules/time";
 import type { TripStop } from "@ttb/core/schemas/trip";
 import { Fragment, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormat } from "@/i18n/useFormat";
 import { colors, size, space } from "@/theme/tokens";
 import { laterDayMark, minutesBetween } from "@/utils/time";
@@ -13,6 +13,9 @@ import { Note } from "./Note";
 import { Touchable } from "./Touchable";
 
 const BAR = 17;
+const TIME_WIDTH = 58;
+/** Any larger, and the times would squeeze the stops' names. */
+const MAX_TIME_SCALE = 1.5;
 
 interface RungProps {
   color: string;
@@ -22,9 +25,15 @@ interface RungProps {
 }
 
 function Rung({ color, time, mark, children }: RungProps): ReactElement {
+  const width = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TIME_SCALE);
   return (
     <View style={styles.rung}>
-      <AppText variant="row" weight={mark === "stop" ? "regular" : "semibold"} style={styles.time}>
+      <AppText
+        variant="row"
+        weight={mark === "stop" ? "regular" : "semibold"}
+        maxFontSizeMultiplier={MAX_TIME_SCALE}
+        style={[styles.time, { width }]}
+      >
         {time}
       </AppText>
       <View
@@ -108,7 +117,7 @@ export function Timeline({ stops, color, startAt }: Props): ReactElement | null 
 
 const styles = StyleSheet.create({
   rung: { flexDirection: "row", gap: space.sm },
-  time: { width: 58, paddingTop: space.xs + 1 },
+  time: { paddingTop: space.xs + 1 },
   bar: { width: BAR, alignItems: "center" },
   top: { marginTop: 7, borderTopLeftRadius: BAR / 2, borderTopRightRadius: BAR / 2 },
   foot: { height: 24, justifyContent: "flex-end", borderBottomLeftRadius: BAR / 2, borderBottomRightRadius: BAR / 2 },

@@ -1,17 +1,20 @@
 import type { TripMode } from "@ttb/core/schemas/common";
 import type { Seat, SeatMap } from "@ttb/core/schemas/seat";
-import { useRef, useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { ChoiceStrip } from "@/components/common/ChoiceStrip";
 import { space } from "@/theme/tokens";
+import { useLargeText } from "@/theme/useLargeText";
 import { bestGroup } from "@/utils/seatGroups";
 import { Cabin } from "./Cabin";
 import { SeatLegend } from "./SeatLegend";
 
 interface Props {
+  /** Stays above the map, unless large text would leave the map no room. */
+  header: ReactNode;
   mode: TripMode;
   map: SeatMap;
   passengers: number;
@@ -22,7 +25,7 @@ interface Props {
 
 const freeCount = (seats: readonly Seat[]): number => seats.filter((seat) => seat.state === "free").length;
 
-export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }: Props): ReactElement {
+export function SeatPicker({ header, mode, map, passengers, picks, onToggle, onPickAll }: Props): ReactElement {
   const { t } = useTranslation();
   const seatsIn = (id: string): Seat[] => map.seats.filter((seat) => seat.section === id);
   const [sectionId, setSectionId] = useState(
@@ -34,6 +37,8 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
 
   const scroller = useRef<ScrollView>(null);
   const rowTops = useRef(new Map<number, number>());
+  const frame = useRef({ height: 0, cabinTop: 0 });
+  const pinned = !useLargeText();
 
   // The deck or coach on show is the traveller's choice, so it is tried first.
   const seatTogether = (): void => {
@@ -41,7 +46,9 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
     const group = here.length > 0 ? here : bestGroup(map, passengers);
     onPickAll(group.map((seat) => seat.code));
     setSectionId(group[0]?.section);
-    scroller.current?.scrollTo({ y: rowTops.current.get(group[0]?.row ?? 0) ?? 0 });
+    const { height, cabinTop } = frame.current;
+    const top = cabinTop + (rowTops.current.get(group[0]?.row ?? 0) ?? 0);
+    if (top > height * 0.7) scroller.current?.scrollTo({ y: top - height / 3 });
   };
 
   const choices = map.sections.map(({ id, kind }) => {
@@ -54,14 +61,24 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
     };
   });
 
+  const head = (
+    <View style={styles.head}>
+      {header}
+      {section && choices.length > 1 && (
+        <ChoiceStrip label={t("seats.sectionPicker")} choices={choices} value={section.id} onChange={setSectionId} />
+      )}
+    </View>
+  );
+
   return (
     <>
-      {section && choices.length > 1 && (
-        <View style={styles.sections}>
-          <ChoiceStrip label={t("seats.sectionPicker")} choices={choices} value={section.id} onChange={setSectionId} />
-        </View>
-      )}
-      <ScrollView ref={scroller} contentContainerStyle={styles.map}>
+      {pinned && <View style={styles.pinned}>{head}</View>}
+      <ScrollView
+        ref={scroller}
+        contentContainerStyle={styles.map}
+        onLayout={({ nativeEvent }) => (frame.current.height = nativeEvent.layout.height)}
+      >
+        {!pinned && head}
         {freeCount(map.seats) < passengers ? (
           <Banner tone="warning" title={t("seats.tooFew")} message={t("results.justSoldOutAdvice")} />
         ) : (
@@ -75,7 +92,11 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
         {section && (
           <>
             <SeatLegend seats={seatsIn(section.id)} />
-            <ScrollView horizontal contentContainerStyle={styles.cabin}>
+            <ScrollView
+              horizontal
+              contentContainerStyle={styles.cabin}
+              onLayout={({ nativeEvent }) => (frame.current.cabinTop = nativeEvent.layout.y)}
+            >
               <Cabin
                 mode={mode}
                 section={section}
@@ -93,7 +114,8 @@ export function SeatPicker({ mode, map, passengers, picks, onToggle, onPickAll }
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  head: { gap: space.sm },
+  pinned: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   cabin: { flexGrow: 1, justifyContent: "center" },
   map: { gap: space.md, padding: space.gutter, paddingTop: space.xs },
 });
