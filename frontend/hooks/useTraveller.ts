@@ -1,11 +1,11 @@
-import { useMemo, useState } from "react";
-import { serverNow } from "@/api/serverClock";
+import { useMemo } from "react";
 import { usePreferences } from "@/stores/preferences";
 import type { Traveller } from "@/utils/wayFilters";
+import { useNow } from "./useNow";
 
 /** Who is looking at the results, and since when. */
 export function useTraveller(passengers: number): Traveller {
   const preferredOperatorIds = usePreferences((preferences) => preferences.preferredOperatorIds);
-  const [now] = useState(serverNow);
+  const now = useNow();
   return useMemo(() => ({ passengers, preferredOperatorIds, now }), [passengers, preferredOperatorIds, now]);
 }

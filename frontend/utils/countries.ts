@@ -24,9 +24,10 @@ export function countryName(code: string, language: Language): string {
 /** Codes of the countries whose name, in this language or in English, holds the text. Those we serve come first. */
 export function findCountries(text: string, language: Language): string[] {
   const wanted = text.trim().toLowerCase();
+  const { compare } = new Intl.Collator(language);
   const others = Object.keys(NAMES.en)
     .filter((code) => !SERVED.includes(code))
-    .sort((a, b) => countryName(a, language).localeCompare(countryName(b, language), language));
+    .sort((a, b) => compare(countryName(a, language), countryName(b, language)));
   return [...SERVED, ...others].filter((code) =>
     [code, ...namesOf(code, language), ...namesOf(code, "en")].some((name) => name.toLowerCase().includes(wanted)),
   );

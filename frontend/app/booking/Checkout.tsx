@@ -49,7 +49,7 @@ function Payment({ navigation, hold, booking }: Props): ReactElement {
   const cardFields = useRef<CardFieldsHandle>(null);
   const showResult = (bookingId: string): void => navigation.navigate("PaymentResult", { bookingId });
   const pay = usePay(showResult);
-  const { data: quote, error, isPlaceholderData, refetch } = useQuote(booking);
+  const { data: quote, error, isLoading, isPlaceholderData, refetch } = useQuote(booking);
 
   const { due, pending } = paymentSteps(hold.bookings);
   const { method = "card", promoCode } = choices[booking.currency] ?? {};
@@ -68,7 +68,9 @@ function Payment({ navigation, hold, booking }: Props): ReactElement {
   const payLabel = pay.error && isUnanswered(pay.error) ? "common.retry" : free ? "booking.confirm" : "booking.pay";
 
   return (
+    // The next currency starts at the top, where its banner says which payment it is.
     <Screen
+      key={booking.currency}
       title={t("booking.checkoutTitle")}
       onBack={navigation.goBack}
       headerRight={<Countdown />}
@@ -92,7 +94,7 @@ function Payment({ navigation, hold, booking }: Props): ReactElement {
           <PayBar quote={quote}>
             <Button
               label={t(signedIn ? payLabel : "booking.signInToPay")}
-              loading={pay.isPending}
+              loading={pay.isPending || isLoading}
               disabled={!open || !online || !complete || !quote || isPlaceholderData || promoRefused}
               onPress={submit}
             />

@@ -4,13 +4,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PointsPicker } from "@/components/checkout/PointsPicker";
 import { PromoField } from "@/components/checkout/PromoField";
+import { PromoOffers } from "@/components/checkout/PromoOffers";
 import { Note } from "@/components/common/Note";
 import { Section } from "@/components/common/Section";
+import { useNow } from "@/hooks/useNow";
 import { usePoints } from "@/hooks/usePoints";
+import { usePromotions } from "@/hooks/usePromotions";
 import { useApplyPromo } from "@/hooks/useQuote";
 import { describeError } from "@/i18n/describeError";
 import { useDraft } from "@/stores/draft";
 import { useSession } from "@/stores/session";
+import { promoOffers } from "@/utils/promotions";
 
 interface Props {
   booking: Booking;
@@ -27,8 +31,12 @@ export function Savings({ booking, quote, promoError }: Props): ReactElement {
   const choose = useDraft((draft) => draft.choose);
   const signedIn = useSession((session) => session.token !== null);
   const balance = usePoints().data?.balances[currency];
+  const now = useNow();
   const promo = useApplyPromo(booking);
   const refusal = promo.error ?? promoError;
+  const promotions = usePromotions().data ?? [];
+  // The legs of one booking are all of one mode.
+  const lines = quote ? [{ mode: booking.mode, subtotalMinor: quote.subtotalMinor }] : [];
 
   return (
     <Section title={t("booking.savings")}>
@@ -40,6 +48,13 @@ export function Savings({ booking, quote, promoError }: Props): ReactElement {
         onApply={promo.mutate}
         onRemove={() => choose(currency, { promoCode: undefined })}
       />
+      {!choices?.promoCode && (
+        <PromoOffers
+          offers={promoOffers(promotions, lines, currency, now)}
+          currency={currency}
+          onApply={promo.mutate}
+        />
+      )}
       {!signedIn && <Note icon="star-outline" text={t("booking.signInForPoints")} />}
       {signedIn && quote?.maxPoints === 0 && <Note icon="star-outline" text={t("booking.noPoints", { currency })} />}
       {signedIn && quote && quote.maxPoints > 0 && (

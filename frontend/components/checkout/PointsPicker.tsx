@@ -12,8 +12,8 @@ import { useFormat } from "@/i18n/useFormat";
 import { colors, size } from "@/theme/tokens";
 import { digitsOf } from "@/utils/card";
 
-/** One press of − or + is worth 1.00. */
-const NUDGE = 100;
+/** The points in one press of − or +: worth 1.00, or Rp1,000. */
+const nudgeOf = (currency: Currency): number => (currency === "IDR" ? 100_000 : 100);
 
 interface Props {
   points: number;
@@ -59,7 +59,7 @@ export function PointsPicker({ points, max, balance, currency, onChange }: Props
           color="accent"
           label={t("common.decrease", { label })}
           disabled={shown <= 0}
-          onPress={() => settle(shown - NUDGE)}
+          onPress={() => settle(shown - nudgeOf(currency))}
         />
         <Slider
           aria-label={t("booking.pointsSlider")}
@@ -81,7 +81,7 @@ export function PointsPicker({ points, max, balance, currency, onChange }: Props
           color="accent"
           label={t("common.increase", { label })}
           disabled={shown >= max}
-          onPress={() => settle(shown + NUDGE)}
+          onPress={() => settle(shown + nudgeOf(currency))}
         />
       </Row>
       <AppText variant="caption" color="secondary">

@@ -48,6 +48,14 @@ export function PassengerForm({ title, index, party, saved, needs, onChange, ref
   });
   useEffect(() => prefill(), [usual?.id]);
 
+  // A party mostly shares one nationality, so forms not yet begun follow the first.
+  const leadNationality = index > 0 ? party[0]?.nationality : undefined;
+  const followLead = useEffectEvent(() => {
+    if (leadNationality && !(values.fullName && values.nationality))
+      void form.setFieldValue("nationality", leadNationality);
+  });
+  useEffect(() => followLead(), [leadNationality]);
+
   const offered = saved.filter((person) => !party.some((other, at) => at !== index && isSamePerson(other, person)));
   const alreadySaved = saved.some(
     (person) => JSON.stringify(valuesOf(person)) === JSON.stringify({ ...values, save: false }),

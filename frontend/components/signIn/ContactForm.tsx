@@ -12,6 +12,7 @@ import { DIALLING_CODES } from "@/utils/contacts";
 const CHANNELS = ["email", "phone"] as const;
 
 type Country = keyof typeof DIALLING_CODES;
+const LIKELY_COUNTRY: Record<string, Country> = { th: "TH", id: "ID" };
 
 interface Props {
   /** What was last asked for, when the traveller comes back to correct it. */
@@ -23,10 +24,10 @@ interface Props {
 }
 
 export function ContactForm({ initial, phoneOffered, sending, error, onSubmit }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [channel, setChannel] = useState<(typeof CHANNELS)[number]>(initial?.phone ? "phone" : "email");
   const [typed, setTyped] = useState({ email: initial?.email ?? "", phone: initial?.phone ?? "" });
-  const [country, setCountry] = useState<Country>(initial?.country ?? "MY");
+  const [country, setCountry] = useState<Country>(initial?.country ?? LIKELY_COUNTRY[i18n.language] ?? "MY");
   const [tried, setTried] = useState(false);
   const contact = contactSchema.safeParse(
     channel === "email" ? { email: typed.email } : { phone: typed.phone, country },
