@@ -1,5 +1,5 @@
-import { refundOffer } from "@ttb/core/rules/refund";
 import type { Trip } from "@ttb/core/schemas/trip";
+import { refundableUntil } from "./refundableUntil";
 import { clockOf } from "./time";
 import { directWays, hasRoom, type Way } from "./ways";
 
@@ -25,11 +25,6 @@ export interface Traveller {
 
 export const filterCount = (filters: Filters): number => Object.values(filters).flat().length;
 
-/** When the trip could last be cancelled if booked now; null if it could not. */
-export function refundableUntil(trip: Trip, now: number): string | null {
-  return refundOffer({ ...trip, startAt: trip.departAt, totalMinor: trip.priceMinor }, now)?.until ?? null;
-}
-
 const anyOf = (ticked: string[] | undefined, value: string): boolean => !ticked?.length || ticked.includes(value);
 
 function inBands(bands: string[] | undefined, at: string): boolean {
@@ -47,7 +42,7 @@ function tripMatches(
     anyOf(operator, trip.operatorId) &&
     amenity.every((wanted) => trip.amenities.includes(wanted)) &&
     (!only.includes("available") || hasRoom(trip, traveller.passengers)) &&
-    (!only.includes("refundable") || refundableUntil(trip, traveller.now) !== null) &&
+    (!only.includes("refundable") || refundableUntil(trip, trip.departAt, traveller.now) !== null) &&
     (!only.includes("preferred") || traveller.preferredOperatorIds.includes(trip.operatorId))
   );
 }

@@ -10,7 +10,8 @@ const subsetFont = require("subset-font") as (font: Buffer, text: string, option
 const NOTICE_NAME_IDS = [0, 13, 14];
 
 const latin = Array.from({ length: 0x100 - 0x20 }, (_, index) => String.fromCharCode(0x20 + index));
-const characters = new Set([...latin, ..."–—‘’“”•…→−≈", ...interfaceCharacters(), ...catalogueCharacters()]);
+// The bullet is left to the system: this font's is the same as its middle dot, which parts a line's facts.
+const characters = new Set([...latin, ..."–—‘’“”…→−≈", ...interfaceCharacters(), ...catalogueCharacters()]);
 
 for (const [weight, folder] of Object.entries(WEIGHTS)) {
   const whole = await readFile(require.resolve(`@expo-google-fonts/noto-sans-sc/${folder}/NotoSansSC_${folder}.ttf`));

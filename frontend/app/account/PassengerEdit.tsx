@@ -4,16 +4,16 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
 import { DiscardDialog } from "@/components/account/DiscardDialog";
-import { FailureBanner } from "@/components/account/FailureBanner";
-import { SignInNeeded } from "@/components/account/SignInNeeded";
 import { Button } from "@/components/common/Button";
 import { Dialog } from "@/components/common/Dialog";
 import { EmptyState } from "@/components/common/EmptyState";
+import { FailureBanner } from "@/components/common/FailureBanner";
 import { IconButton } from "@/components/common/IconButton";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { showToast } from "@/components/common/toast";
 import { PassengerFields } from "@/components/passengers/PassengerFields";
+import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { usePassengerRemoval, usePassengerSave } from "@/hooks/usePassengerChanges";
 import { useSavedPassengers } from "@/hooks/useSavedPassengers";
@@ -97,7 +97,7 @@ export function PassengerEdit({ navigation, route }: ScreenProps<"PassengerEdit"
           {() => <EmptyState icon="person-outline" title={t("account.passengers.gone")} />}
         </QueryState>
       ) : (
-        <SignInNeeded onSignIn={() => navigation.navigate("SignIn")} />
+        <SignInPrompt subject="account" onSignIn={() => navigation.navigate("SignIn")} />
       )}
     </Screen>
   );

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
 import { PointsEntryRow } from "@/components/account/PointsEntryRow";
-import { SignInNeeded } from "@/components/account/SignInNeeded";
 import { Wallets } from "@/components/account/Wallets";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { List } from "@/components/common/List";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { usePoints } from "@/hooks/usePoints";
 import { useSession } from "@/stores/session";
 
@@ -38,7 +38,7 @@ export function Points({ navigation }: ScreenProps<"Points">): ReactElement {
           }
         </QueryState>
       ) : (
-        <SignInNeeded onSignIn={() => navigation.navigate("SignIn")} />
+        <SignInPrompt subject="account" onSignIn={() => navigation.navigate("SignIn")} />
       )}
     </Screen>
   );

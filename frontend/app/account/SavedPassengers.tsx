@@ -2,13 +2,13 @@ import { maskIdNumber } from "@ttb/core/rules/documents";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
-import { SignInNeeded } from "@/components/account/SignInNeeded";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { List } from "@/components/common/List";
 import { ListCard } from "@/components/common/ListCard";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { useSavedPassengers } from "@/hooks/useSavedPassengers";
 import { useFormat } from "@/i18n/useFormat";
 import { useSession } from "@/stores/session";
@@ -58,7 +58,7 @@ export function SavedPassengers({ navigation }: ScreenProps<"SavedPassengers">):
           )}
         </QueryState>
       ) : (
-        <SignInNeeded onSignIn={() => navigation.navigate("SignIn")} />
+        <SignInPrompt subject="account" onSignIn={() => navigation.navigate("SignIn")} />
       )}
     </Screen>
   );

@@ -3,13 +3,12 @@ import type { Booking } from "@ttb/core/schemas/booking";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AmountRow } from "@/components/booking/AmountRow";
-import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Dialog } from "@/components/common/Dialog";
+import { FailureBanner } from "@/components/common/FailureBanner";
 import { showToast } from "@/components/common/toast";
 import { useCancelBooking } from "@/hooks/useCancelBooking";
 import { useOnline } from "@/hooks/useOnline";
-import { describeError } from "@/i18n/describeError";
 import { useFormat } from "@/i18n/useFormat";
 import { bookingTitle } from "@/utils/bookings";
 import { totalsByCurrency } from "@/utils/money";
@@ -57,7 +56,7 @@ export function CancelButton({ label, bookings }: { label: string; bookings: rea
           <AmountRow label={t("tickets.pointsLost")} amount={t("tickets.minus", { points: pointsLost })} />
         )}
         <AmountRow strong label={t("tickets.refund")} amount={refund} />
-        {cancel.error && <Banner tone="danger" title={describeError(cancel.error, t)} />}
+        <FailureBanner error={cancel.error} />
       </Dialog>
     </>
   );

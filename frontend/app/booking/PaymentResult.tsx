@@ -7,8 +7,8 @@ import { Button } from "@/components/common/Button";
 import { Note } from "@/components/common/Note";
 import { OfflineBanner, QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { BookingCard } from "@/components/tickets/BookingCard";
-import { SignInPrompt } from "@/components/tickets/SignInPrompt";
 import { openBankPage } from "@/device/bankPage";
 import { useOnline } from "@/hooks/useOnline";
 import { usePaymentOutcome } from "@/hooks/usePaymentOutcome";
@@ -112,7 +112,7 @@ export function PaymentResult({ navigation, route }: ScreenProps<"PaymentResult"
       {query.isEnabled ? (
         <QueryState query={query}>{() => null}</QueryState>
       ) : (
-        <SignInPrompt onSignIn={() => navigation.navigate("SignIn")} />
+        <SignInPrompt subject="tickets" onSignIn={() => navigation.navigate("SignIn")} />
       )}
     </Screen>
   );

@@ -12,8 +12,8 @@ import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Section } from "@/components/common/Section";
 import { ContactRow } from "@/components/operators/ContactRow";
+import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { BookingNotices } from "@/components/tickets/BookingNotices";
-import { SignInPrompt } from "@/components/tickets/SignInPrompt";
 import { TicketFace } from "@/components/tickets/TicketFace";
 import { TicketRoute } from "@/components/tickets/TicketRoute";
 import { useOnline } from "@/hooks/useOnline";
@@ -44,7 +44,7 @@ export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactEleme
         {sync.isEnabled ? (
           <QueryState query={sync}>{() => missing}</QueryState>
         ) : (
-          <SignInPrompt onSignIn={() => navigation.navigate("SignIn")} />
+          <SignInPrompt subject="tickets" onSignIn={() => navigation.navigate("SignIn")} />
         )}
       </Screen>
     );
@@ -54,7 +54,13 @@ export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactEleme
   const operator = operatorOf(booking);
 
   return (
-    <Screen title={t("tickets.ticketTitle")} subtitle={demo ? t("tickets.demo") : undefined} onBack={navigation.goBack}>
+    // Cancelling returns to the top, where the refund is shown.
+    <Screen
+      key={booking.status}
+      title={t("tickets.ticketTitle")}
+      subtitle={demo ? t("tickets.demo") : undefined}
+      onBack={navigation.goBack}
+    >
       <BookingNotices booking={booking} />
       {offer?.halfPaid && (
         <Banner

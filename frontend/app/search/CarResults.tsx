@@ -9,6 +9,7 @@ import { List } from "@/components/common/List";
 import { OfflineBanner } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { SearchState } from "@/components/common/SearchState";
+import { useNow } from "@/hooks/useNow";
 import { useOnline } from "@/hooks/useOnline";
 import { usePlace } from "@/hooks/usePlaces";
 import { useQuantityHold } from "@/hooks/useQuantityHold";
@@ -21,6 +22,7 @@ export function CarResults({ navigation, route: { params: search } }: ScreenProp
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const now = useNow();
   const city = usePlace(search.city).place;
   const query = useCars(search);
   const preferredIds = usePreferences((preferences) => preferences.preferredOperatorIds);
@@ -39,7 +41,7 @@ export function CarResults({ navigation, route: { params: search } }: ScreenProp
         {(cars) =>
           cars.length === 0 ? (
             <EmptyState icon="car-outline" title={t("rentals.cars.none")} message={t("rentals.cars.noneMessage")}>
-              <Button label={t("rentals.changeSearch")} variant="secondary" onPress={() => navigation.goBack()} />
+              <Button label={t("common.changeSearch")} variant="secondary" onPress={() => navigation.goBack()} />
             </EmptyState>
           ) : (
             <List
@@ -49,6 +51,7 @@ export function CarResults({ navigation, route: { params: search } }: ScreenProp
               renderItem={({ item }) => (
                 <CarCard
                   car={item}
+                  now={now}
                   preferred={preferredIds.includes(item.operatorId)}
                   holding={item.id === pendingId}
                   onPress={() => void hold(item.id, 1)}

@@ -5,8 +5,9 @@ import type { ScreenProps } from "@/app/navigation";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
-import { OfflineBanner, QueryState } from "@/components/common/QueryState";
+import { OfflineBanner } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { SearchState } from "@/components/common/SearchState";
 import { DateStrip } from "@/components/results/DateStrip";
 import { FilterSheet } from "@/components/results/FilterSheet";
 import { NoTrips } from "@/components/results/NoTrips";
@@ -98,7 +99,7 @@ export function Departures({ navigation, route }: ScreenProps<"Departures">): Re
       footer={holding && <Button loading variant="secondary" label={t("results.holding")} />}
       scroll={ways?.length === 0}
     >
-      <QueryState query={found}>
+      <SearchState query={found} onChangeSearch={navigation.popToTop}>
         {({ ways: all, noTrips }) =>
           all.length === 0 ? (
             <NoTrips
@@ -123,7 +124,7 @@ export function Departures({ navigation, route }: ScreenProps<"Departures">): Re
             />
           )
         }
-      </QueryState>
+      </SearchState>
       {filtering && (
         <FilterSheet
           ways={ways ?? []}

@@ -10,6 +10,7 @@ import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { OperatorFacts } from "@/components/operators/OperatorFacts";
 import { OperatorRoutes } from "@/components/operators/OperatorRoutes";
+import { useNow } from "@/hooks/useNow";
 import { useOperator } from "@/hooks/useOperators";
 import { useFormat } from "@/i18n/useFormat";
 import { usePreferences } from "@/stores/preferences";
@@ -20,6 +21,7 @@ export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactE
   const { operatorId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow();
   const query = useOperator(operatorId);
   const { preferredOperatorIds, togglePreferredOperator } = usePreferences();
   const preferred = preferredOperatorIds.includes(operatorId);
@@ -31,7 +33,7 @@ export function Operator({ navigation, route }: ScreenProps<"Operator">): ReactE
       mode,
       from: from.id,
       to: to.id,
-      date: regionalToday(Date.now()),
+      date: regionalToday(now),
       passengers: 1,
     });
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation";
+import { TermsNote } from "@/components/booking/TermsNote";
 import { ActionBar } from "@/components/common/ActionBar";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -11,6 +12,7 @@ import { SearchState } from "@/components/common/SearchState";
 import { StartTimes } from "@/components/tours/StartTimes";
 import { TourFacts } from "@/components/tours/TourFacts";
 import { TourSummary } from "@/components/tours/TourSummary";
+import { useNow } from "@/hooks/useNow";
 import { useOnline } from "@/hooks/useOnline";
 import { usePlace } from "@/hooks/usePlaces";
 import { useQuantityHold } from "@/hooks/useQuantityHold";
@@ -24,6 +26,7 @@ export function TourDetail({ navigation, route }: ScreenProps<"TourDetail">): Re
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const now = useNow();
   const city = usePlace(search.city).place;
   const query = useTours(search);
   const [startId, setStartId] = useState<string>();
@@ -60,11 +63,12 @@ export function TourDetail({ navigation, route }: ScreenProps<"TourDetail">): Re
             <>
               <TourSummary tour={chosen ?? starts[0]} />
               <StartTimes {...{ starts, participants, chosen }} onChoose={(start) => setStartId(start.id)} />
+              {chosen && <TermsNote terms={chosen} startAt={chosen.startAt} now={now} withDeadline />}
               <TourFacts tour={starts[0]} city={city} />
             </>
           ) : (
             <EmptyState icon="compass-outline" title={t("rentals.tours.gone")}>
-              <Button label={t("rentals.changeSearch")} variant="secondary" onPress={() => navigation.popToTop()} />
+              <Button label={t("common.changeSearch")} variant="secondary" onPress={() => navigation.popToTop()} />
             </EmptyState>
           )
         }

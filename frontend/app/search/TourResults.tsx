@@ -62,7 +62,7 @@ export function TourResults({ navigation, route: { params: search } }: ScreenPro
             ListEmptyComponent={
               <EmptyState icon="compass-outline" title={t("rentals.tours.none")}>
                 <Button {...dayBy(1)} />
-                <Button label={t("rentals.changeSearch")} variant="secondary" onPress={() => navigation.goBack()} />
+                <Button label={t("common.changeSearch")} variant="secondary" onPress={() => navigation.goBack()} />
               </EmptyState>
             }
           />

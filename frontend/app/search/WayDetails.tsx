@@ -2,12 +2,12 @@ import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { AppParams } from "@/app/navigation";
+import { TermsNote } from "@/components/booking/TermsNote";
 import { QueryState } from "@/components/common/QueryState";
 import { Row } from "@/components/common/Row";
 import { ChangeNote } from "@/components/results/ChangeNote";
 import { ClassLine } from "@/components/results/ClassLine";
 import { LegChips } from "@/components/results/LegChips";
-import { TermsNote } from "@/components/results/TermsNote";
 import { TripFacts } from "@/components/results/TripFacts";
 import { useTripDetail } from "@/hooks/useWays";
 import { colors, radius, space } from "@/theme/tokens";
@@ -43,7 +43,7 @@ export function WayDetails({ way, now }: { way: Way; now: number }): ReactElemen
                   <LegChips legs={[leg]} />
                 </Row>
                 <ClassLine trip={leg} passengers={1} />
-                <TermsNote trip={leg} now={now} withDeadline />
+                <TermsNote terms={leg} startAt={leg.departAt} now={now} withDeadline />
               </>
             )}
             <LegFacts tripId={leg.id} startAt={way.first.departAt} />

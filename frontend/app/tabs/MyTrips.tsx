@@ -10,8 +10,8 @@ import { List } from "@/components/common/List";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Segments } from "@/components/common/Segments";
+import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { BookingCard } from "@/components/tickets/BookingCard";
-import { SignInPrompt } from "@/components/tickets/SignInPrompt";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useTicketSync } from "@/hooks/useTicketSync";
@@ -36,7 +36,7 @@ export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
   if (!signedIn && bookings.length === 0) {
     return (
       <Screen title={t("common.tabs.myTrips")}>
-        <SignInPrompt onSignIn={signIn} />
+        <SignInPrompt subject="tickets" onSignIn={signIn} />
       </Screen>
     );
   }

@@ -2,8 +2,8 @@ import { profileSchema } from "@ttb/core/schemas/account";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
+import { FailureBanner } from "@/components/common/FailureBanner";
 import { Field } from "@/components/common/Field";
-import { FailureBanner } from "./FailureBanner";
 
 interface Props {
   name: string;

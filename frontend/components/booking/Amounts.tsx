@@ -1,9 +1,9 @@
 import type { Booking } from "@ttb/core/schemas/booking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Rule } from "@/components/common/Rule";
 import { useFormat } from "@/i18n/useFormat";
 import { AmountRow } from "./AmountRow";
-import { Rule } from "./Rule";
 
 interface Props {
   amounts: Pick<

@@ -1,8 +1,7 @@
 import type { TicketPassenger } from "@ttb/core/schemas/passenger";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/common/AppText";
+import { CaptionedText } from "@/components/common/CaptionedText";
 import { Icon } from "@/components/common/Icon";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
@@ -25,15 +24,10 @@ export function PersonLine({ person, seat }: Props): ReactElement {
   return (
     <Row>
       <Icon name="person-outline" />
-      <View style={styles.text}>
-        <AppText weight="medium">{person.fullName}</AppText>
-        <AppText variant="caption" color="secondary">
-          {details.join(" · ")}
-        </AppText>
-      </View>
+      <CaptionedText weight="medium" caption={details.join(" · ")}>
+        {person.fullName}
+      </CaptionedText>
       {seat ? <Pill label={seat} /> : null}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

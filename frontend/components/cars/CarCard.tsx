@@ -2,6 +2,7 @@ import type { Car } from "@ttb/core/schemas/car";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { TermsNote } from "@/components/booking/TermsNote";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Note } from "@/components/common/Note";
@@ -13,12 +14,13 @@ import { colors, space } from "@/theme/tokens";
 
 interface Props {
   car: Car;
+  now: number;
   preferred: boolean;
   holding: boolean;
   onPress: () => void;
 }
 
-export function CarCard({ car, preferred, holding, onPress }: Props): ReactElement {
+export function CarCard({ car, now, preferred, holding, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const perDay = t("rentals.cars.perDay", { price: format.money(car.pricePerDayMinor, car.currency) });
@@ -51,7 +53,7 @@ export function CarCard({ car, preferred, holding, onPress }: Props): ReactEleme
       </Row>
       <View style={styles.notes}>
         <Note icon="location-outline" text={format.name(car.pickup)} />
-        <Note icon="arrow-undo-outline" text={format.terms(car)} />
+        <TermsNote terms={car} startAt={car.pickupAt} now={now} />
       </View>
     </Card>
   );

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { AmountRow } from "@/components/booking/AmountRow";
 import { BookingSummary } from "@/components/booking/BookingSummary";
 import { RefundTerms } from "@/components/booking/RefundTerms";
-import { Rule } from "@/components/booking/Rule";
 import { Card } from "@/components/common/Card";
+import { Rule } from "@/components/common/Rule";
 import { useFormat } from "@/i18n/useFormat";
 
 interface Props {

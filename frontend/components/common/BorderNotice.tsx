@@ -18,7 +18,8 @@ export function BorderNotice({ stop, border, passingThrough }: Props): ReactElem
   const { t } = useTranslation();
   const format = useFormat();
   const atStop = border.where === "stop";
-  const place = border.checkpoint ?? (atStop ? format.name(stop.place) : null);
+  // A checkpoint has its local name only, so the stop's translation comes first.
+  const place = atStop ? format.name({ ...stop.place, name: border.checkpoint ?? stop.place.name }) : border.checkpoint;
   const wait = atStop && passingThrough ? minutesBetween(stop.arriveAt, stop.departAt) : 0;
   const lines = [
     place ? t("trip.border.at", { place }) : t("trip.border.onward"),

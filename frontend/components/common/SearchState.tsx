@@ -19,7 +19,7 @@ export function SearchState<Data>({ onChangeSearch, ...state }: Props<Data>): Re
   }
   return (
     <EmptyState icon="calendar-outline" title={describeError(error, t)}>
-      <Button label={t("rentals.changeSearch")} variant="secondary" onPress={() => onChangeSearch()} />
+      <Button label={t("common.changeSearch")} variant="secondary" onPress={() => onChangeSearch()} />
     </EmptyState>
   );
 }

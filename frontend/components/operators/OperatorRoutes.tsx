@@ -44,7 +44,7 @@ export function OperatorRoutes({ routes, header, onChoose }: Props): ReactElemen
       renderItem={({ item }) => (
         <ListRow
           title={`${format.name(item.from)} → ${format.name(item.to)}`}
-          caption={t("catalogue.from", { price: format.money(item.lowestPriceMinor, item.currency) })}
+          caption={t("search.fromPrice", { price: format.money(item.lowestPriceMinor, item.currency) })}
           onPress={() => onChoose(item)}
         />
       )}

@@ -32,7 +32,7 @@ export function NoTrips({ mode, date, earliestDate, why, onDate, onNewSearch }: 
       {nearest && nearest >= earliestDate ? (
         <Button label={t("results.empty.nearest", { day: format.day(nearest) })} onPress={() => onDate(nearest)} />
       ) : null}
-      {why?.reason === "no_route" && <Button label={t("results.empty.newSearch")} onPress={onNewSearch} />}
+      {why?.reason === "no_route" && <Button label={t("common.changeSearch")} onPress={onNewSearch} />}
       <Row>
         <Button
           variant="secondary"

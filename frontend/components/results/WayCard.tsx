@@ -2,6 +2,7 @@ import type { Trip } from "@ttb/core/schemas/trip";
 import { memo, type ComponentType, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { TermsNote } from "@/components/booking/TermsNote";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
@@ -10,14 +11,12 @@ import { Price } from "@/components/common/Price";
 import { PriceList } from "@/components/common/PriceList";
 import { Row } from "@/components/common/Row";
 import { Touchable } from "@/components/common/Touchable";
-
 import { colors, radius, size, space } from "@/theme/tokens";
 import { faresOf, hasRoom, isBookable, legsOf, type Way } from "@/utils/ways";
 import { ChangeNote } from "./ChangeNote";
 import { ClassLine } from "./ClassLine";
 import { LegChips } from "./LegChips";
 import { StopChoices } from "./StopChoices";
-import { TermsNote } from "./TermsNote";
 import { WayTimes } from "./WayTimes";
 
 interface Props {
@@ -109,7 +108,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
           {journey ? (
             <Note icon="ticket-outline" text={t("results.separateTickets")} />
           ) : (
-            <TermsNote trip={way.first} now={now} withDeadline={open} />
+            <TermsNote terms={way.first} startAt={way.first.departAt} now={now} withDeadline={open} />
           )}
         </View>
         <AppText variant="caption" weight="semibold" color="accent">

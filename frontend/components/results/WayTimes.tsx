@@ -46,7 +46,7 @@ export function WayTimes({ way, preferred }: { way: Way; preferred: boolean }): 
       </View>
       {(preferred || night !== null || passport || clockShift !== 0) && (
         <Row wrap gap="xs">
-          {preferred && <Pill icon="star" label={t("results.preferred")} />}
+          {preferred && <Pill icon="star" label={t("catalogue.operators.preferred")} />}
           {night !== null && <Pill tone="warning" icon="moon" label={night} />}
           {passport && <Pill tone="neutral" icon="id-card-outline" label={t("results.passport")} />}
           {clockShift !== 0 && <Pill tone="neutral" icon="time-outline" label={format.clockChange(clockShift)} />}

@@ -21,9 +21,11 @@ export function PlaceList({ title, places, onChoose }: Props): ReactElement | nu
   // The local name follows a translation, since that is what the signs say.
   const whereabouts = (place: PlaceMatch): string =>
     [
-      format.name(place) !== place.name && place.name,
-      place.city && place.city.id !== place.id && format.name(place.city),
-      format.country(place.countryCode),
+      ...new Set([
+        format.name(place) !== place.name && place.name,
+        place.city && place.city.id !== place.id && format.name(place.city),
+        format.country(place.countryCode),
+      ]),
     ]
       .filter(Boolean)
       .join(" · ");

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BookingSummary } from "@/components/booking/BookingSummary";
-import { Rule } from "@/components/booking/Rule";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Row } from "@/components/common/Row";
+import { Rule } from "@/components/common/Rule";
 import { BookingNotices } from "./BookingNotices";
 import { StatusPill } from "./StatusPill";
 

@@ -7,6 +7,7 @@ import { Note } from "@/components/common/Note";
 import { Section } from "@/components/common/Section";
 import { Timeline } from "@/components/common/Timeline";
 import { PinMap } from "@/components/maps/PinMap";
+import { Itinerary } from "@/components/tours/Itinerary";
 import { useFormat } from "@/i18n/useFormat";
 
 /** Where to be: a trip's stops, borders and notes, a car's pickup, or a tour's meeting point and itinerary. */
@@ -35,7 +36,12 @@ export function TicketRoute({ booking }: { booking: Booking }): ReactElement {
     <Section title={title}>
       <AppText weight="medium">{pin.title}</AppText>
       <PinMap label={title} pins={[pin]} height={150} />
-      {item.type === "tour" && <AppText>{item.tour.descriptions[format.language] ?? item.tour.description}</AppText>}
+      {item.type === "tour" && (
+        <Itinerary
+          text={format.name({ name: item.tour.description, names: item.tour.descriptions })}
+          color={bookingColor(booking)}
+        />
+      )}
     </Section>
   );
 }

@@ -7,7 +7,7 @@ import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
 import { Section } from "@/components/common/Section";
 import { PinMap } from "@/components/maps/PinMap";
-import { OperatorFacts } from "@/components/operators/OperatorFacts";
+import { ContactRow } from "@/components/operators/ContactRow";
 import { useFormat } from "@/i18n/useFormat";
 import { serviceColor } from "@/theme/serviceColor";
 import { Itinerary } from "./Itinerary";
@@ -51,7 +51,7 @@ export function TourFacts({ tour, city }: Props): ReactElement {
           selectedId={tour.tourId}
           landmark={city && { id: city.id, lat: city.lat, lng: city.lng, title: format.name(city) }}
         />
-        <OperatorFacts {...tour} />
+        {tour.contact ? <ContactRow contact={tour.contact} caption={t("catalogue.contact")} /> : null}
       </Section>
     </>
   );

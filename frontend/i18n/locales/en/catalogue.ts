@@ -9,7 +9,6 @@ export const catalogue = {
     denied: "Location is off for this app. Type a place instead.",
     failed: "We couldn't find a city near you. Type a place instead.",
   },
-  from: "From {{price}}",
   promotions: {
     title: "Promotions",
     percentOff: "{{percent}}% off",

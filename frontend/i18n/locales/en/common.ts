@@ -7,6 +7,7 @@ export const common = {
   done: "Done",
   save: "Save",
   search: "Search",
+  changeSearch: "Change search",
   seeAll: "See all",
   retry: "Retry",
   loading: "Loading",

@@ -1,6 +1,5 @@
 export const rentals = {
   chooseCity: "Choose a city",
-  changeSearch: "Change search",
   left: "Only {{count}} left",
   taken: "Someone has just booked that",
   takenAdvice: "Please choose another.",

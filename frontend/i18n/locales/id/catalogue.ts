@@ -11,7 +11,6 @@ export const catalogue: typeof en = {
     denied: "Lokasi dimatikan untuk aplikasi ini. Ketik nama tempat.",
     failed: "Kami tidak menemukan kota di dekat Anda. Ketik nama tempat.",
   },
-  from: "Mulai {{price}}",
   promotions: {
     title: "Promo",
     percentOff: "Diskon {{percent}}%",

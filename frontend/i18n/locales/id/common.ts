@@ -9,6 +9,7 @@ export const common: typeof en = {
   done: "Selesai",
   save: "Simpan",
   search: "Cari",
+  changeSearch: "Ubah pencarian",
   seeAll: "Lihat semua",
   retry: "Coba lagi",
   loading: "Memuat",

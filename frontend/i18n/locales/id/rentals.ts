@@ -2,7 +2,6 @@ import type { rentals as en } from "../en/rentals";
 
 export const rentals: typeof en = {
   chooseCity: "Pilih kota",
-  changeSearch: "Ubah pencarian",
   left: "Sisa {{count}}",
   taken: "Baru saja dipesan orang lain",
   takenAdvice: "Silakan pilih yang lain.",

@@ -61,7 +61,7 @@ export const tickets: typeof en = {
   cancelled: "Pesanan dibatalkan",
   cancelledAdvice: "Dana kembali lewat cara Anda membayar.",
   paid: "Anda membayar",
-  refund: "Pengembalian dana",
+  refund: "Refund",
   pointsBack: "Poin dikembalikan",
   pointsLost: "Poin perolehan ditarik",
   plus: "+{{points, number}}",

@@ -18,8 +18,8 @@ export const trip: typeof en = {
     wait: "Berhenti di sini {{duration}}",
     carry: "Bawa paspor, dan bawa bagasi Anda melewati pemeriksaan",
   },
-  clockBack: "Jam mundur {{duration}}",
-  clockForward: "Jam maju {{duration}}",
+  clockBack: "Zona waktu mundur {{duration}}",
+  clockForward: "Zona waktu maju {{duration}}",
   countries: {
     MY: "Malaysia",
     SG: "Singapura",

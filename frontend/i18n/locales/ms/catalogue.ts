@@ -11,7 +11,6 @@ export const catalogue: typeof en = {
     denied: "Lokasi dimatikan untuk aplikasi ini. Taip nama tempat.",
     failed: "Kami tidak menemui bandar berdekatan. Taip nama tempat.",
   },
-  from: "Dari {{price}}",
   promotions: {
     title: "Promosi",
     percentOff: "Diskaun {{percent}}%",

@@ -9,6 +9,7 @@ export const common: typeof en = {
   done: "Selesai",
   save: "Simpan",
   search: "Cari",
+  changeSearch: "Ubah carian",
   seeAll: "Lihat semua",
   retry: "Cuba lagi",
   loading: "Memuatkan",

@@ -2,7 +2,6 @@ import type { rentals as en } from "../en/rentals";
 
 export const rentals: typeof en = {
   chooseCity: "Pilih bandar",
-  changeSearch: "Ubah carian",
   left: "Tinggal {{count}} sahaja",
   taken: "Baru sahaja ditempah orang lain",
   takenAdvice: "Sila pilih yang lain.",

@@ -29,7 +29,7 @@ export const tickets: typeof en = {
     failed: "Gagal",
   },
   boarding: {
-    qr: "Tunjukkan kod ini semasa menaiki",
+    qr: "Tunjukkan kod ini semasa naik",
     counter: "Tukar kod ini dengan tiket kertas di kaunter",
     car: "Tunjukkan kod ini dan lesen memandu semasa mengambil kereta",
     tour: "Tunjukkan kod ini di tempat berkumpul",

@@ -6,7 +6,7 @@ export const trip: typeof en = {
     partial: "Bayaran balik 50%",
     full: "Bayaran balik penuh",
   },
-  untilHoursBefore: "{{policy}} sehingga {{hours}} jam sebelum",
+  untilHoursBefore: "{{policy}} hingga {{hours}} jam sebelumnya",
   untilStart: "{{policy}} sehingga waktu berlepas",
   stops_one: "{{count}} hentian",
   stops_other: "{{count}} hentian",

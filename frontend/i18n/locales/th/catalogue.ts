@@ -11,7 +11,6 @@ export const catalogue: typeof en = {
     denied: "แอปไม่ได้รับอนุญาตให้ใช้ตำแหน่ง โปรดพิมพ์ชื่อสถานที่",
     failed: "ไม่พบเมืองใกล้คุณ โปรดพิมพ์ชื่อสถานที่",
   },
-  from: "เริ่มต้น {{price}}",
   promotions: {
     title: "โปรโมชัน",
     percentOff: "ลด {{percent}}%",

@@ -9,6 +9,7 @@ export const common: typeof en = {
   done: "เสร็จสิ้น",
   save: "บันทึก",
   search: "ค้นหา",
+  changeSearch: "เปลี่ยนการค้นหา",
   seeAll: "ดูทั้งหมด",
   retry: "ลองอีกครั้ง",
   loading: "กำลังโหลด",

@@ -2,7 +2,6 @@ import type { rentals as en } from "../en/rentals";
 
 export const rentals: typeof en = {
   chooseCity: "เลือกเมือง",
-  changeSearch: "เปลี่ยนการค้นหา",
   left: "เหลือเพียง {{count}}",
   taken: "เพิ่งมีคนจองไป",
   takenAdvice: "โปรดเลือกรายการอื่น",

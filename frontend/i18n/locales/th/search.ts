@@ -31,7 +31,7 @@ export const search: typeof en = {
   operatorsCaption: "เส้นทาง เงื่อนไข และผู้ให้บริการที่คุณชอบ",
   demo: "รุ่นสาธิต: ตั๋วใช้เดินทางจริงไม่ได้",
   resume: "ทำการจองต่อ",
-  resumeTime: "กันไว้ให้คุณอีก {{time}}",
+  resumeTime: "สำรองไว้ให้คุณอีก {{time}}",
   picker: {
     recent: "ล่าสุด",
     popular: "ยอดนิยม",

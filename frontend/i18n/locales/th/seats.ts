@@ -27,7 +27,7 @@ export const seats: typeof en = {
   states: {
     free: "ว่าง",
     picked: "ของคุณ",
-    held: "ถูกกันไว้",
+    held: "สำรองไว้",
     sold: "ไม่ว่าง",
   },
   window: "ริมหน้าต่าง",

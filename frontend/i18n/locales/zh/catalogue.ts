@@ -11,7 +11,6 @@ export const catalogue: typeof en = {
     denied: "未获得定位权限，请直接输入地点。",
     failed: "找不到附近的城市，请直接输入地点。",
   },
-  from: "{{price}} 起",
   promotions: {
     title: "优惠",
     percentOff: "减 {{percent}}%",

@@ -9,6 +9,7 @@ export const common: typeof en = {
   done: "完成",
   save: "保存",
   search: "搜索",
+  changeSearch: "修改搜索",
   seeAll: "查看全部",
   retry: "重试",
   loading: "加载中",

@@ -2,7 +2,6 @@ import type { rentals as en } from "../en/rentals";
 
 export const rentals: typeof en = {
   chooseCity: "选择城市",
-  changeSearch: "修改搜索",
   left: "仅剩 {{count}} 个",
   taken: "刚刚被他人预订",
   takenAdvice: "请另选一个。",
