@@ -16,9 +16,11 @@ export const idParams = z.object({ id: idSchema });
 export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
 /** Hundredths of the currency's unit, for rupiah too. */
 export const minorSchema = z.int().min(0).max(1e13);
-export const dateSchema = z.iso.date();
+/** PostgreSQL has no year 0. */
+const FROM_YEAR_1000 = z.regex(/^[1-9]/, "The year is too early.");
+export const dateSchema = z.iso.date().check(FROM_YEAR_1000);
 /** Like 2027-03-08T22:30:00+08:00. A time at a place carries that place's offset. */
-export const dateTimeSchema = z.iso.datetime({ offset: true });
+export const dateTimeSchema = z.iso.datetime({ offset: true }).check(FROM_YEAR_1000);
 /** Like 2027-03-08T10:00, on the clock of the place in question. */
 export const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
 export const partySizeQuery = z.coerce.number<number>().int().min(1).max(MAX_PASSENGERS).default(1);
