@@ -44,7 +44,12 @@ export function PassengerForm({ title, index, party, saved, needs, onChange, ref
   // The lead passenger is most often the one who was saved last.
   const usual = index === 0 ? saved[0] : undefined;
   const prefill = useEffectEvent(() => {
-    if (usual && !values.fullName && !values.idNumber) void form.setValues(valuesOf(usual));
+    if (!usual || values.fullName || values.idNumber) return;
+    // The saved passengers may come after the traveller has begun further down.
+    const typed = Object.entries(values).filter(
+      ([field, value]) => value !== BLANK_PASSENGER[field as keyof PassengerValues],
+    );
+    void form.setValues({ ...valuesOf(usual), ...Object.fromEntries(typed) });
   });
   useEffect(() => prefill(), [usual?.id]);
 

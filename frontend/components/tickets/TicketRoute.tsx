@@ -33,15 +33,19 @@ export function TicketRoute({ booking }: { booking: Booking }): ReactElement {
       : { id: item.tour.id, lat: item.tour.meetingLat, lng: item.tour.meetingLng, title: item.tour.meetingPoint };
   const title = t(item.type === "car" ? "tickets.pickup" : "tickets.meetingPoint");
   return (
-    <Section title={title}>
-      <AppText weight="medium">{pin.title}</AppText>
-      <PinMap label={title} pins={[pin]} height={150} />
+    <>
+      <Section title={title}>
+        <AppText weight="medium">{pin.title}</AppText>
+        <PinMap label={title} pins={[pin]} height={150} />
+      </Section>
       {item.type === "tour" && (
-        <Itinerary
-          text={format.name({ name: item.tour.description, names: item.tour.descriptions })}
-          color={bookingColor(booking)}
-        />
+        <Section title={t("rentals.tours.itinerary")}>
+          <Itinerary
+            text={format.name({ name: item.tour.description, names: item.tour.descriptions })}
+            color={bookingColor(booking)}
+          />
+        </Section>
       )}
-    </Section>
+    </>
   );
 }

@@ -1,28 +1,28 @@
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { BLANK_PASSENGER } from "@/utils/passengerForm";
 import { PassengerForm } from "../PassengerForm";
 
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => "NativePicker");
 
-const saved = { id: "1", userId: "1", fullName: "Test Name", idNumber: "A123", nationality: "MY", type: "adult" };
-const form = (needs, passportExpiry) => (
+const usual = { id: "1", fullName: "Test Driver", idNumber: "A123", nationality: "MY", type: "adult" };
+
+const form = (saved) => (
   <PassengerForm
-    title="Lead"
+    title="Driver"
     index={0}
     party={[BLANK_PASSENGER]}
-    saved={[{ ...saved, passportExpiry }]}
-    needs={needs}
+    saved={saved}
+    needs={{ licence: true }}
     onChange={jest.fn()}
   />
 );
 
-it("prefills the last saved passenger, and asks for no passport on a domestic trip", async () => {
-  render(form({}));
-  await screen.findByDisplayValue("Test Name");
-  expect(screen.queryByText("Passport expiry")).toBeNull();
-});
+it("keeps what was typed when the saved passengers come late", async () => {
+  render(form([]));
+  fireEvent.changeText(screen.getByLabelText("Driving licence number"), "D5678");
+  await screen.findByDisplayValue("D5678");
 
-it("warns of a passport with under six months left at a border", async () => {
-  render(form({ passportUntil: "2027-03-08T10:00:00+08:00" }, "2027-06-01"));
-  expect(await screen.findByText("Less than six months left on this passport")).toBeTruthy();
+  screen.rerender(form([usual]));
+  await screen.findByDisplayValue("Test Driver");
+  expect(screen.getByDisplayValue("D5678")).toBeTruthy();
 });

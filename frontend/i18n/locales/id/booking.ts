@@ -115,10 +115,10 @@ export const booking: typeof en = {
   stepAdvice:
     "Tarif ini berbeda mata uang, jadi {{later}} dibayar setelahnya. Jika waktu habis di tengah, pembayaran ini bisa dikembalikan penuh.",
   lastStepAdvice: "Sisanya sudah dibayar. Pembayaran ini melengkapi pesanan Anda.",
-  expired: "Waktu penahanan habis",
-  expiredAdvice: "Tempatnya dijual lagi. Anda bisa menahannya kembali jika masih kosong.",
+  expired: "Waktu pemesanan habis",
+  expiredAdvice: "Tempatnya dijual lagi. Anda bisa memesannya kembali jika masih kosong.",
   halfPaidAdvice: "Baru sebagian yang dibayar. Tahan lagi sisanya, atau minta pengembalian penuh.",
-  holdAgain: "Tahan lagi",
+  holdAgain: "Pesan ulang",
   chooseAgain: "Pilih lagi",
   seeRefund: "Lihat tawaran pengembalian",
   outcomes: {
@@ -134,9 +134,9 @@ export const booking: typeof en = {
     checking: "Jangan bayar lagi. Layar ini berubah begitu ada kabar, dan hasilnya juga ada di Perjalanan Saya.",
     confirmed: "Tiket tersimpan di perangkat ini dan bisa dibuka tanpa internet.",
     nextStep: "Sisanya dalam mata uang lain. Bayar sebelum waktu habis.",
-    halfPaid: "Penahanan berakhir sebelum sisanya dibayar. Tiket yang sudah dibayar tetap berlaku.",
+    halfPaid: "Waktu pemesanan habis sebelum sisanya dibayar. Tiket yang sudah dibayar tetap berlaku.",
     failed: "Tidak ada tagihan. Tempat Anda ditahan sampai waktu habis.",
-    expired: "Penahanan berakhir sebelum pembayaran masuk. Uang yang terlambat masuk dikembalikan penuh.",
+    expired: "Waktu pemesanan habis sebelum pembayaran masuk. Uang yang terlambat masuk dikembalikan penuh.",
     cancelled: "Dana kembali lewat cara Anda membayar.",
   },
   failures: {

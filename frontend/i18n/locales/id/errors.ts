@@ -29,7 +29,7 @@ export const errors: typeof en = {
   sales_closed: "Penjualan sudah ditutup. Pilih waktu lain.",
   legs_overlap: "Setiap perjalanan harus berangkat setelah perjalanan sebelumnya tiba.",
   too_many_holds: "Terlalu banyak pesanan menunggu pembayaran. Selesaikan satu, atau tunggu beberapa menit.",
-  hold_expired: "Waktu penahanan habis. Mulai lagi untuk memesan.",
+  hold_expired: "Waktu pemesanan habis. Mulai lagi untuk memesan.",
   payment_pending: "Pembayaran masih diperiksa. Tunggu hasilnya.",
   already_paid: "Sudah dibayar. Lihat di Perjalanan Saya.",
   passenger_count: "Jumlah penumpang tidak sesuai dengan pesanan.",

@@ -50,7 +50,7 @@ export const tickets: typeof en = {
   },
   refundFailedAdvice: "Dana itu tetap hak Anda. Kirim kode pesanan lewat Masukan.",
   refundReasons: {
-    late_payment: "Pembayaran masuk setelah penahanan berakhir.",
+    late_payment: "Pembayaran masuk setelah waktu pemesanan habis.",
     duplicate_payment: "Pesanan ini terbayar dua kali.",
   },
   cancel: "Batalkan pesanan",
