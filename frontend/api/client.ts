@@ -3,7 +3,7 @@ import { problemSchema } from "@ttb/core/schemas/problem";
 import { AxiosError, create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { useSession } from "@/stores/session";
 import { ApiError } from "@/utils/ApiError";
-import { useReachability } from "./reachability";
+import { markAnswered, markOffline, useReachability } from "./reachability";
 import { setServerTime } from "./serverClock";
 
 const TIMEOUT_MS = 15_000;
@@ -32,14 +32,15 @@ export function onUnauthorized(listener: () => void): () => void {
 
 /** Resolves with any answer, and throws ApiError when none comes. */
 export async function send<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+  const { outages } = useReachability.getState();
   try {
     const response = await http.request<Body>(request);
-    useReachability.setState({ online: true });
+    markAnswered(outages);
     return response;
   } catch (error) {
     if (isCancel(error)) throw error;
     if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) throw new ApiError("timeout");
-    useReachability.setState({ online: false });
+    markOffline();
     throw new ApiError("offline");
   }
 }

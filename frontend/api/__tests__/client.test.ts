@@ -3,7 +3,7 @@ import { AxiosError } from "axios";
 import { useSession } from "@/stores/session";
 import { answerCalls, problem } from "@/testing/answerCalls";
 import { call, onUnauthorized } from "../client";
-import { useReachability } from "../reachability";
+import { markOffline, useReachability } from "../reachability";
 import { serverNow } from "../serverClock";
 
 const failWith = (code) => () => {
@@ -46,4 +46,15 @@ it("tells a slow server from an unreachable one, and from a proxy's error page",
   expect(await outcome(failWith(AxiosError.ETIMEDOUT))).toEqual(["timeout", true]);
   expect(await outcome(failWith(AxiosError.ERR_NETWORK))).toEqual(["offline", false]);
   expect(await outcome(() => [502, "<html>"])).toEqual(["unavailable", true]);
+});
+
+it("stays offline over an answer that was already on its way, until a later call is answered", async () => {
+  answerCalls({ "get /points": () => [200, {}] });
+  await call(getPoints, {});
+  const onItsWay = call(getPoints, {});
+  markOffline();
+  await onItsWay;
+  expect(useReachability.getState().online).toBe(false);
+  await call(getPoints, {});
+  expect(useReachability.getState().online).toBe(true);
 });
