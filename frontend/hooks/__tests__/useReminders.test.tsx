@@ -1,10 +1,17 @@
-import { act, render } from "@testing-library/react-native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act, render, renderHook } from "@testing-library/react-native";
+import { getPoints } from "@ttb/core/api/booking";
 import { AppState } from "react-native";
+import { call } from "@/api/client";
+import { queryClient } from "@/api/queryClient";
 import { AccountEffects } from "@/app/AccountEffects";
 import { navigationRef } from "@/app/navigationRef";
+import { useVerifyCode } from "@/hooks/useSignIn";
 import { usePermissions } from "@/stores/permissions";
 import { usePreferences } from "@/stores/preferences";
+import { useSession } from "@/stores/session";
 import { useTickets } from "@/stores/tickets";
+import { answerCalls, problem } from "@/testing/answerCalls";
 
 // The phone's side of expo-notifications: a permission, and a list of what is pending.
 const mockPhone = { answer: true, granted: false, questions: 0, pending: [], tap: null };
@@ -110,6 +117,28 @@ test("signing out drops them all, also while they are still being set", async ()
   await cache();
   expect(mockPhone.questions).toBe(1);
   expect(mockPhone.pending).toEqual([]);
+});
+
+test.each([
+  ["stay when the same user signs in again", "first", 2],
+  ["go when another user signs in", "second", 0],
+])("they outlast a refused token, and %s", async (_, id, left) => {
+  answerCalls({
+    "get /points": () => problem(401, "unauthorized"),
+    "post /auth/otp/verify": () => [200, { token: "new", user: { id } }],
+  });
+  act(() => void useSession.getState().signIn("old", { id: "first" }));
+  await cache(booking());
+  await act(() => expect(call(getPoints, {})).rejects.toMatchObject({ code: "unauthorized" }));
+  await settle();
+  expect(mockPhone.pending).toHaveLength(2);
+
+  queryClient.setDefaultOptions({ mutations: { gcTime: Infinity } });
+  const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  const { mutateAsync } = renderHook(useVerifyCode, { wrapper }).result.current;
+  await act(() => mutateAsync({ email: `${id}@example.com`, code: "123456" }));
+  await settle();
+  expect(mockPhone.pending).toHaveLength(left);
 });
 
 test("the soonest 64 are kept, as iOS holds no more", async () => {
