@@ -24,7 +24,7 @@ const MOST_MATCHES = 20;
 /** Outranks any size, and yields to an exact name. */
 const REACHABLE = 100;
 const STOP_OF_NAMED_CITY = 1;
-const CACHED_BYTES = 16 * 2 ** 20;
+const CACHED_BYTES = 8 * 2 ** 20;
 
 const stateOf = oncePer((_snapshot: Snapshot) => ({
   indexes: new Map<Mode | undefined, NameIndex>(),

@@ -3,12 +3,19 @@ import { selectChangedRuns, type ChangedRun } from "@/db/booking/occupancy";
 import type { Database } from "@/db/database";
 import type { Transaction } from "@/db/transaction";
 import { createBatcher } from "@/utils/batcher";
+import { memoise } from "@/utils/memoise";
 import { oncePer } from "@/utils/oncePer";
 import type { Claim, RunOccupancy } from "./availability";
 
-/** About 40 MB. */
-const MOST_CACHED_CLAIMS = 400_000;
-const ENTRY_WEIGHT_IN_CLAIMS = 3;
+const MOST_CACHED_BYTES = 32_000_000;
+/** Estimates. A run's includes the seat counts that are kept with it. */
+const BYTES = { run: 500, soldClaim: 8, heldClaim: 80 };
+
+/** Thousands of runs sell the same seat over the same stops, so they share one object for it. */
+const soldClaim = memoise((key: string): Claim => {
+  const [unit, from, to] = JSON.parse(key) as [string, number, number];
+  return { unit, from, to, lapsesAt: null };
+}, 50_000);
 
 export interface Occupancy {
   /** The database's clock, in milliseconds. */
@@ -41,8 +48,9 @@ export async function readLockedRun(
 
 const readerOf = oncePer((db: Database) => {
   const cache = new LRUCache<string, CachedRun>({
-    maxSize: MOST_CACHED_CLAIMS,
-    sizeCalculation: (run) => run.claims.length + ENTRY_WEIGHT_IN_CLAIMS,
+    maxSize: MOST_CACHED_BYTES,
+    sizeCalculation: (run) =>
+      run.claims.reduce((bytes, { lapsesAt }) => bytes + (lapsesAt ? BYTES.heldClaim : BYTES.soldClaim), BYTES.run),
   });
 
   return createBatcher<readonly string[], Occupancy>({ inFlight: 1, size: 200 }, async (requests) => {
@@ -64,7 +72,9 @@ const readerOf = oncePer((db: Database) => {
 });
 
 function fromRow([, version, cancelled, tuples]: ChangedRun): CachedRun {
-  const claims = (tuples ?? []).map(([unit, from, to, lapsesAt]) => ({ unit, from, to, lapsesAt }));
+  const claims = (tuples ?? []).map(([unit, from, to, lapsesAt]) =>
+    lapsesAt === null ? soldClaim(JSON.stringify([unit, from, to])) : { unit, from, to, lapsesAt },
+  );
   return cachedRun(version, cancelled, claims);
 }
 
