@@ -26,6 +26,7 @@ export function buildServer(): Promise<void> {
       // The root package lists only what cannot be bundled: WebAssembly and native code.
       external: Object.keys(dependencies),
       banner: { js: DEFINE_REQUIRE },
+      logLevel: "error",
     });
     cpSync(path.join(ROOT, "backend/importers/profiles"), path.join(OUT, "profiles"), { recursive: true });
   });
