@@ -12,7 +12,7 @@ const isUnsettled = ({ status, refunds }: Booking): boolean =>
   status === "pending_payment" || refunds.some((refund) => refund.status === "pending");
 
 /** Keeps the cached tickets equal to the server's, and watches them while money is on its way. */
-export function useTicketSync(): UseQueryResult<Booking[]> {
+export function useTicketSync(): UseQueryResult<{ nextCursor?: string }> {
   const signedIn = useSession((session) => session.token !== null);
   const unsettled = useTickets((tickets) => tickets.bookings.some(isUnsettled));
   return useQuery({
@@ -21,13 +21,13 @@ export function useTicketSync(): UseQueryResult<Booking[]> {
     refetchInterval: unsettled && POLL_MS,
     queryFn: async ({ signal }) => {
       const before = useTickets.getState().bookings;
-      const { bookings } = await call(listBookings, {}, { signal });
+      const { bookings, nextCursor } = await call(listBookings, {}, { signal });
       // What a payment or a cancellation recorded during the call is newer than its answer.
       const newer = useTickets.getState().bookings.filter((booking) => !before.includes(booking));
       useTickets.getState().replace(bookings);
       useTickets.getState().keep(newer);
       useDraft.getState().updateBookings(useTickets.getState().bookings);
-      return bookings;
+      return { nextCursor };
     },
   });
 }

@@ -16,9 +16,9 @@ import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { BookingNotices } from "@/components/tickets/BookingNotices";
 import { TicketFace } from "@/components/tickets/TicketFace";
 import { TicketRoute } from "@/components/tickets/TicketRoute";
+import { useMyBookings } from "@/hooks/useMyBookings";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerNow } from "@/hooks/useServerNow";
-import { useTicketSync } from "@/hooks/useTicketSync";
 import { useFormat } from "@/i18n/useFormat";
 import { useTickets } from "@/stores/tickets";
 import { openCancellation, operatorOf } from "@/utils/bookings";
@@ -29,9 +29,9 @@ export function Ticket({ navigation, route }: ScreenProps<"Ticket">): ReactEleme
   const format = useFormat();
   const online = useOnline();
   const now = useServerNow();
-  const sync = useTicketSync();
+  const { bookings, sync } = useMyBookings();
   const demo = useTickets((tickets) => tickets.demo);
-  const booking = useTickets((tickets) => tickets.bookings.find(({ id }) => id === route.params.bookingId));
+  const booking = bookings.find(({ id }) => id === route.params.bookingId);
 
   if (!booking) {
     const missing = (

@@ -2,20 +2,22 @@ import { useFocusEffect } from "@react-navigation/native";
 import type { Booking } from "@ttb/core/schemas/booking";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { TabProps } from "@/app/navigation";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
+import { FailureBanner } from "@/components/common/FailureBanner";
 import { List } from "@/components/common/List";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Segments } from "@/components/common/Segments";
 import { SignInPrompt } from "@/components/signIn/SignInPrompt";
 import { BookingCard } from "@/components/tickets/BookingCard";
+import { useMyBookings } from "@/hooks/useMyBookings";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerNow } from "@/hooks/useServerNow";
-import { useTicketSync } from "@/hooks/useTicketSync";
-import { useTickets } from "@/stores/tickets";
+import { space } from "@/theme/tokens";
 import { splitTrips } from "@/utils/bookings";
 
 const PERIODS = ["upcoming", "past"] as const;
@@ -24,8 +26,7 @@ export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const now = useServerNow();
-  const bookings = useTickets((tickets) => tickets.bookings);
-  const sync = useTicketSync();
+  const { bookings, sync, older } = useMyBookings();
   const { isEnabled: signedIn, refetch } = sync;
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>("upcoming");
   const [pulled, setPulled] = useState(false);
@@ -54,6 +55,13 @@ export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
       <Button label={t("tickets.findTrip")} onPress={() => navigation.navigate("Home")} />
     </EmptyState>
   );
+  const more =
+    period === "past" && signedIn && older.hasMore ? (
+      <View style={styles.more}>
+        <FailureBanner error={older.error} />
+        <Button label={t("tickets.showOlder")} variant="secondary" loading={older.loading} onPress={older.loadMore} />
+      </View>
+    ) : null;
 
   return (
     <Screen
@@ -88,10 +96,15 @@ export function MyTrips({ navigation }: TabProps<"MyTrips">): ReactElement {
         data={splitTrips(bookings, now)[period]}
         keyExtractor={(booking) => booking.id}
         renderItem={({ item }) => <BookingCard booking={item} onPress={() => open(item)} />}
-        ListEmptyComponent={bookings.length > 0 ? empty : <QueryState query={sync}>{() => empty}</QueryState>}
+        ListEmptyComponent={
+          more ? null : bookings.length > 0 ? empty : <QueryState query={sync}>{() => empty}</QueryState>
+        }
+        ListFooterComponent={more}
         refreshing={pulled}
         onRefresh={signedIn ? pull : undefined}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ more: { gap: space.sm } });

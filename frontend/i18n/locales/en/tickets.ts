@@ -9,6 +9,7 @@ export const tickets = {
     past: "No past trips",
   },
   emptyAdvice: "Tickets that you book are kept here, and open offline.",
+  showOlder: "Show older trips",
   findTrip: "Find a trip",
   signInToSee: "Sign in to see your bookings",
   signInAdvice: "Once you have, your tickets open offline too.",

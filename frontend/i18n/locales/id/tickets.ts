@@ -11,6 +11,7 @@ export const tickets: typeof en = {
     past: "Belum ada riwayat perjalanan",
   },
   emptyAdvice: "Tiket yang Anda pesan disimpan di sini dan bisa dibuka tanpa internet.",
+  showOlder: "Tampilkan perjalanan sebelumnya",
   findTrip: "Cari perjalanan",
   signInToSee: "Masuk untuk melihat pesanan",
   signInAdvice: "Setelah itu, tiket Anda juga bisa dibuka tanpa internet.",

@@ -11,6 +11,7 @@ export const tickets: typeof en = {
     past: "Tiada perjalanan lepas",
   },
   emptyAdvice: "Tiket yang anda tempah disimpan di sini dan boleh dibuka di luar talian.",
+  showOlder: "Tunjukkan perjalanan terdahulu",
   findTrip: "Cari perjalanan",
   signInToSee: "Log masuk untuk melihat tempahan",
   signInAdvice: "Selepas itu, tiket anda boleh dibuka di luar talian juga.",

@@ -11,6 +11,7 @@ export const tickets: typeof en = {
     past: "没有历史行程",
   },
   emptyAdvice: "预订的车票会保存在这里，离线也能打开。",
+  showOlder: "查看更早的行程",
   findTrip: "搜索行程",
   signInToSee: "登录以查看订单",
   signInAdvice: "登录后，车票离线也能打开。",
