@@ -1,4 +1,5 @@
 import { beforeAll, expect, it } from "vitest";
+import { takenSeats } from "../support/seats";
 import { importSmallOperator, toMelaka } from "../support/smallOperator";
 import * as steps from "../support/steps";
 import { describeApp } from "../support/suite";
@@ -6,19 +7,60 @@ import { describeApp } from "../support/suite";
 describeApp("a hold", { empty: true }, (app) => {
   beforeAll(() => importSmallOperator(app.demo));
 
-  it("counts down from ten minutes on a phone whose clock is fast, and has expired on waking", async () => {
+  it.each([
+    ["fast", 15],
+    ["slow", -15],
+  ])("counts down from ten minutes on a phone whose clock is %s, and has expired on waking", async (_, minutes) => {
     const phone = await app.newPhone();
-    const wrongNow = Date.now() + 15 * 60_000;
+    const wrongNow = Date.now() + minutes * 60_000;
     await phone.page.clock.setFixedTime(wrongNow);
+    // The server's clock neither stands still nor jumps, and reading the hold again would put the phone right.
+    await phone.context.route("**/holds/*", () => undefined);
     await steps.holdTrip(phone, { ...toMelaka(3), passengers: 2 });
-    await phone.role("timer", /Held for (10:00|09:[345]\d)/).waitFor();
+    await phone.role("timer", /Held for 10:00/).waitFor();
     await phone.role("group", "Total RM200.00").waitFor();
-    // The server's clock does not jump, and its next answer would put the phone right.
-    await phone.goOffline();
-    await phone.see("You're offline");
+    expect(await phone.button("Sign in to pay").isDisabled()).toBe(false);
     await phone.page.clock.setFixedTime(wrongNow + 11 * 60_000);
     await phone.see("Your hold has expired");
     expect(await phone.button("Sign in to pay").isDisabled()).toBe(true);
+  });
+
+  it("is given back when the traveller backs out", async () => {
+    const phone = await app.newPhone();
+    const wish = toMelaka(6);
+    await steps.holdTrip(phone, wish);
+    expect(await takenSeats(app.demo, wish)).toHaveLength(1);
+    await phone.tap("Back");
+    await phone.role("heading", "Passenger Details").waitFor();
+    expect(await takenSeats(app.demo, wish)).toHaveLength(1);
+    await phone.tap("Back");
+    await expect.poll(() => takenSeats(app.demo, wish), { timeout: 30_000 }).toEqual([]);
+  });
+
+  it("is kept on backing out while a payment is pending, and the late answer confirms it", async () => {
+    const phone = await app.newPhone();
+    const wish = toMelaka(7);
+    await steps.openSignedIn(phone);
+    await steps.holdTrip(phone, wish);
+    await phone.tap("Bank transfer");
+    await phone.tap("Pay");
+    await phone.button(/Approve/).waitFor();
+    const bankPage = phone.page.url();
+    const releases: string[] = [];
+    phone.page.on("request", (request) => request.method() === "DELETE" && releases.push(request.url()));
+
+    await phone.open("my-trips");
+    await phone.tap(/Checking payment/);
+    await phone.see("Checking your payment");
+    await phone.tap("Back");
+    await phone.button(/Checking payment/).waitFor();
+    expect(await takenSeats(app.demo, wish)).toHaveLength(1);
+
+    const bank = await phone.context.newPage();
+    await bank.goto(bankPage);
+    await bank.getByRole("button", { name: "Approve" }).click();
+    await phone.button(/Confirmed/).waitFor();
+    expect(releases).toEqual([]);
   });
 
   it("becomes a repeat booking in at most eight taps from Home", async () => {

@@ -1,10 +1,31 @@
 import { beforeAll, expect, it } from "vitest";
-import { importSmallOperator } from "../support/smallOperator";
+import { takenSeats } from "../support/seats";
+import { importSmallOperator, toMelaka } from "../support/smallOperator";
 import * as steps from "../support/steps";
 import { describeApp } from "../support/suite";
 
 describeApp("a hold that lapses", { empty: true, env: { HOLD_SECONDS: "40" } }, (app) => {
   beforeAll(() => importSmallOperator(app.demo));
+
+  it("disables Pay and frees the seat, which Hold again takes back with the passenger as typed", async () => {
+    const phone = await app.newPhone();
+    const wish = toMelaka(3);
+    await steps.openSignedIn(phone);
+    await steps.holdTrip(phone, wish);
+    const seats = await takenSeats(app.demo, wish);
+    expect(seats).toHaveLength(1);
+
+    await phone.text("Your hold has expired").waitFor({ timeout: 60_000 });
+    expect(await phone.button("Pay").isDisabled()).toBe(true);
+    await expect.poll(() => takenSeats(app.demo, wish), { timeout: 30_000 }).toEqual([]);
+
+    await phone.tap("Hold again");
+    await steps.payByCard(phone);
+    await phone.tap("View ticket");
+    await phone.role("img", "Ticket QR code").waitFor();
+    await phone.see("Test Passenger 1");
+    expect(await takenSeats(app.demo, wish)).toEqual(seats);
+  });
 
   it("offers all of a half-paid return back, whatever the policy", async () => {
     const phone = await app.newPhone();

@@ -28,13 +28,16 @@ describeApp("paying", { empty: true }, (app) => {
     const phone = await app.newPhone({ timezoneId: "Europe/London" });
     const api = await app.demo.api.signIn(await steps.openSignedIn(phone));
     await steps.holdTrip(phone, toMelaka(4));
-    await phone.see(/, 00:30 – 02:45/);
+    await phone.see(`${steps.dayLabel(steps.inDays(4))}, 00:30 – 02:45`);
     await steps.payByCard(phone, steps.DECLINED_CARD);
     await phone.see("Your card was declined.");
     await phone.tap("Retry");
     await steps.payByCard(phone);
-    await phone.tap("View ticket");
+    await phone.see("Booking confirmed");
     const [booking] = (await api.call(listBookings)).bookings;
+    await phone.see(booking!.reference);
+    await phone.see("You earned 100 points");
+    await phone.tap("View ticket");
     expect(await steps.scanTicket(phone)).toBe(booking!.ticketCode);
     expect((await api.call(getPoints)).balances.MYR).toBe(100);
     expect(await phone.storage()).not.toContain("A12345678");

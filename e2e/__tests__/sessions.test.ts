@@ -4,7 +4,7 @@ import { importSmallOperator, toMelaka } from "../support/smallOperator";
 import * as steps from "../support/steps";
 import { describeApp } from "../support/suite";
 
-describeApp("a shared phone", { empty: true }, (app) => {
+describeApp("signing in", { empty: true }, (app) => {
   beforeAll(() => importSmallOperator(app.demo));
 
   it("keeps tickets over a refused token, and nothing once another user signs in", async () => {
@@ -23,12 +23,19 @@ describeApp("a shared phone", { empty: true }, (app) => {
     expect(await phone.storage()).not.toContain("Test Passenger 1");
   });
 
-  it("refuses a search from a place to itself", async () => {
-    const phone = await app.newPhone();
-    await phone.open();
-    await steps.pickPlace(phone, "From", "Melaka");
-    await steps.pickPlace(phone, "To", "Melaka");
-    await phone.see("Choose different places");
-    expect(await phone.button("Search").isDisabled()).toBe(true);
+  it("signs in by phone, and reaches one account however the number is written", async () => {
+    const users = [];
+    for (const number of ["012-345 6789", "+60123456789"]) {
+      const phone = await app.newPhone();
+      await phone.open("sign-in");
+      await phone.tap(phone.text(/^Phone$/));
+      await phone.field("Mobile number").fill(number);
+      await phone.tap("Send code");
+      await phone.tap("Use it");
+      await phone.field("Six-digit code").waitFor({ state: "hidden" });
+      users.push(await phone.page.evaluate("JSON.parse(localStorage['ttb.session']).state.user"));
+    }
+    expect(users[0]).toMatchObject({ phone: "+60123456789" });
+    expect(users[1]).toEqual(users[0]);
   });
 });

@@ -10,6 +10,12 @@ export const DECLINED_CARD = "4000000000000002";
 /** A date in Malaysia, counted from today. */
 export const inDays = (days: number) => shiftDate(withOffset(Date.now(), 480), days);
 
+/** A date as the English app writes it: Mon 8 Mar. */
+export const dayLabel = (date: string) => {
+  const [weekday, day, month] = new Date(date).toUTCString().split(/,? 0?/);
+  return `${weekday} ${day} ${month}`;
+};
+
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
 export interface TripWish {

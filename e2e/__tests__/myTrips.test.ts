@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import { listBookings } from "@ttb/core/api/booking";
+import { cancelRun } from "@ttb/core/api/counter";
+import type { Booking } from "@ttb/core/schemas/booking";
+import { beforeEach, expect, it } from "vitest";
+import type { Phone } from "../support/phone";
+import { importSmallOperator, toMelaka } from "../support/smallOperator";
+import * as steps from "../support/steps";
+import { describeApp } from "../support/suite";
+
+describeApp("My Trips", { empty: true }, (app) => {
+  beforeEach(() => importSmallOperator(app.demo));
+
+  async function book(days: number) {
+    const phone = await app.newPhone();
+    const api = await app.demo.api.signIn(await steps.openSignedIn(phone));
+    await steps.bookTrip(phone, toMelaka(days));
+    return { phone, booking: (await api.call(listBookings)).bookings[0]! };
+  }
+
+  async function seeInListAndOnTicket(phone: Phone, { reference }: Booking, notices: string[]) {
+    await phone.open("my-trips");
+    for (const notice of notices) await phone.see(notice);
+    await phone.tap(new RegExp(reference));
+    await phone.role("heading", "My Trips").waitFor({ state: "hidden" });
+    await phone.role("heading", "Ticket").waitFor();
+    for (const notice of notices) await phone.see(notice);
+  }
+
+  it("shows a retimed trip's new and old time, and keeps its code", async () => {
+    const { phone, booking } = await book(3);
+    await importSmallOperator(app.demo, { nightBus: "01:15,03:30" });
+    const day = steps.dayLabel(steps.inDays(3));
+    await seeInListAndOnTicket(phone, booking, [`New time: ${day}, 01:15`, `moved it from ${day}, 00:30`]);
+    expect(await steps.scanTicket(phone)).toBe(booking.ticketCode);
+  });
+
+  it("says that the operator cancelled, with the refund and without a code", async () => {
+    const { phone, booking } = await book(4);
+    if (booking.item.type !== "trip") throw new Error("Not a trip");
+    await app.demo.api.call(cancelRun, { params: { id: booking.item.trip.runId } });
+    await seeInListAndOnTicket(phone, booking, ["The operator cancelled this trip", "RM100.00 refunded"]);
+    expect(await phone.role("img", "Ticket QR code").count()).toBe(0);
+  });
+
+  it("loads older trips a page at a time, tries a failed page again, and opens their tickets", async () => {
+    const { phone, booking } = await book(5);
+    // The past cannot be booked, so the pages are made of copies of a real booking.
+    const pageOf = (year: number, nextCursor?: string) => {
+      const times = { startAt: `${year}-03-08T00:30:00+08:00`, endAt: `${year}-03-08T02:45:00+08:00` };
+      return { json: { bookings: [{ ...booking, ...times, id: randomUUID(), reference: `PAST${year}` }], nextCursor } };
+    };
+    const [second, third] = [randomUUID(), randomUUID()];
+    const first = pageOf(2023, second);
+    await phone.context.route("**/bookings", (route) => route.fulfill(first));
+    await phone.context.route(`**/older/${second}`, (route) => route.fulfill(pageOf(2022, third)));
+    await phone.context.route(`**/older/${third}`, (route) => route.fulfill(pageOf(2021)));
+    await phone.context.route(`**/older/${third}`, (route) => route.fulfill({ status: 502 }), { times: 1 });
+    phone.tolerate(/status of 502/);
+
+    await phone.open("my-trips");
+    await phone.tap(phone.text(/^Past$/));
+    await phone.tap("Show older trips");
+    await phone.see("PAST2022");
+    await phone.tap("Show older trips");
+    await phone.role("alert").waitFor();
+    await phone.tap("Show older trips");
+    await phone.tap(/PAST2021/);
+    await phone.role("heading", "Ticket").waitFor();
+    await phone.see("Test Passenger 1");
+    await phone.tap("Back");
+    await phone.button(/PAST2023/).waitFor();
+    expect((await phone.text(/^PAST/).allTextContents()).join()).toBe("PAST2023,PAST2022,PAST2021");
+    expect(await phone.button("Show older trips").count()).toBe(0);
+  });
+});
