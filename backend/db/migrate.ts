@@ -6,7 +6,7 @@ import { catalogueSchema } from "./migrations/003-catalogue";
 import { rentalSchema } from "./migrations/004-rentals";
 import { bookingSchema } from "./migrations/005-booking";
 
-const SCRIPTS = {
+export const SCRIPTS = {
   "001-platform": platformSchema,
   "002-accounts": accountSchema,
   "003-catalogue": catalogueSchema,
