@@ -15,7 +15,7 @@ export interface NewPayment extends Pick<PaymentRecord, "id" | "requestHash" | "
 /** By then a call to the gateway has been answered or has timed out. */
 const FIRST_CHECK = "interval '11 seconds'";
 
-const insertPayments = statement<[payments: string, lines: string], never>(
+const insertPayments = statement<[payments: string, lines: string], { closed: boolean }>(
   "insert_payments",
   `WITH intent AS (
      SELECT * FROM json_to_recordset($1) AS given (id uuid, "holdId" uuid, "userId" uuid, "requestHash" text,
@@ -26,17 +26,22 @@ const insertPayments = statement<[payments: string, lines: string], never>(
      SELECT *, 'pending', (SELECT expires_at FROM holds WHERE holds.id = "holdId"), now() + ${FIRST_CHECK} FROM intent
    ), owner AS (
      UPDATE holds SET user_id = "userId" FROM intent WHERE holds.id = "holdId" AND user_id IS DISTINCT FROM "userId"
+   ), waiting AS (
+     UPDATE bookings SET status = 'pending_payment', payment_id = "paymentId", user_id = "userId",
+       passengers = line.passengers, subtotal_minor = "subtotalMinor", discount_minor = "discountMinor",
+       points_used = "pointsUsed", points_earned = "pointsEarned"
+     FROM json_to_recordset($2) AS line ("bookingId" uuid, "paymentId" uuid, "userId" uuid, passengers json,
+       "subtotalMinor" bigint, "discountMinor" bigint, "pointsUsed" bigint, "pointsEarned" bigint)
+     WHERE id = "bookingId"
    )
-   UPDATE bookings SET status = 'pending_payment', payment_id = "paymentId", user_id = "userId",
-     passengers = line.passengers, subtotal_minor = "subtotalMinor", discount_minor = "discountMinor",
-     points_used = "pointsUsed", points_earned = "pointsEarned"
-   FROM json_to_recordset($2) AS line ("bookingId" uuid, "paymentId" uuid, "userId" uuid, passengers json,
-     "subtotalMinor" bigint, "discountMinor" bigint, "pointsUsed" bigint, "pointsEarned" bigint)
-   WHERE id = "bookingId"`,
+   SELECT deleted_at IS NOT NULL AS closed FROM users WHERE id = ANY (ARRAY(SELECT "userId" FROM intent)) FOR KEY SHARE`,
 );
 
-/** Records the intent to pay, which reserves the code and the points, and makes the payer the hold's owner. */
-export async function recordIntents(transaction: Transaction, payments: NewPayment[]): Promise<void> {
+/**
+ * Records the intent to pay, which reserves the code and the points, and makes the payer the hold's owner.
+ * False, and to be rolled back, if a payer has just deleted their account.
+ */
+export async function recordIntents(transaction: Transaction, payments: NewPayment[]): Promise<boolean> {
   const intents = payments.map(({ totals, lines, passengers: _, ...payment }) => {
     const shares = Object.fromEntries(lines.map((line) => [line.bookingId, line.totalMinor]));
     return { ...payment, amountMinor: totals.totalMinor, pointsUsed: totals.pointsUsed, shares };
@@ -44,7 +49,8 @@ export async function recordIntents(transaction: Transaction, payments: NewPayme
   const allLines = payments.flatMap(({ id: paymentId, userId, passengers, lines }) =>
     lines.map((line) => ({ ...line, paymentId, userId, passengers })),
   );
-  await insertPayments(transaction, [JSON.stringify(intents), JSON.stringify(allLines)]);
+  const payers = await insertPayments(transaction, [JSON.stringify(intents), JSON.stringify(allLines)]);
+  return payers.every(({ closed }) => !closed);
 }
 
 export const recordRedirect = statement<[paymentId: string, providerRef: string, redirectUrl: string | null], never>(

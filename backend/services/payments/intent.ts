@@ -81,7 +81,7 @@ async function recordAll({ settings }: Context, transaction: Transaction, attemp
       intents.push({ booking, dueMinor: payment.totals.totalMinor });
     }
   }
-  await recordIntents(transaction, payments);
+  if (!(await recordIntents(transaction, payments))) throw new Problem("unauthorized", "The account has been deleted.");
   return intents;
 }
 

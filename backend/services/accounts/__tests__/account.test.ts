@@ -1,8 +1,9 @@
 import * as account from "@ttb/core/api/account";
 import { cancelBooking, getBooking } from "@ttb/core/api/booking";
 import { beforeAll, expect, it, vi } from "vitest";
-import { addBus, buyTicket, PASSENGER } from "@/__tests__/support/sale";
+import { addBus, buyTicket, holdSeat, PASSENGER, tokeniseCard } from "@/__tests__/support/sale";
 import { describeOnBoth } from "@/__tests__/support/server";
+import { pay } from "@/services/payments/pay";
 
 describeOnBoth("an account", (server) => {
   beforeAll(() => addBus(server.api));
@@ -77,6 +78,26 @@ describeOnBoth("an account", (server) => {
     for (const detail of [me.user.email, PASSENGER.fullName, PASSENGER.idNumber])
       expect(JSON.stringify(rows)).not.toContain(detail);
     expect((await server.api.signIn(me.user.email!)).user.id).not.toBe(me.user.id);
+  });
+
+  it("takes no money for a payment that was let in just before the account was deleted", async () => {
+    const me = await server.api.signIn();
+    const { holdToken, bookings } = await holdSeat(server.api);
+    await me.call(account.deleteAccount);
+
+    const customer = { userId: me.user.id, holdToken, address: "" };
+    const request = {
+      method: "card",
+      cardToken: await tokeniseCard(server.api),
+      passengers: [{ ...PASSENGER, type: "adult" }],
+    };
+    await expect(pay(server.context, customer, bookings[0].id, request)).rejects.toMatchObject({
+      code: "unauthorized",
+    });
+    expect(await server.api.call(getBooking, { params: bookings[0], holdToken })).toMatchObject({
+      status: "held",
+      payments: [],
+    });
   });
 
   it("sends feedback of up to 1,000 characters, which staff page through and answer by mail", async () => {
