@@ -128,6 +128,19 @@ export default defineConfig(
     },
   },
   {
+    files: ["frontend/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=Literal])",
+          message: "A browser accepts bare text, but a phone accepts it only inside Text.",
+        },
+      ],
+    },
+  },
+  {
     files: ["core/**/*.ts"],
     ignores: TESTS,
     rules: {

@@ -49,7 +49,6 @@ export function AppNavigator(): ReactElement {
 
   return (
     <CurrencyDisplay value={currencyDisplay}>
-      {" "}
       <NavigationContainer
         ref={navigationRef}
         linking={linking}
