@@ -61,7 +61,7 @@ const placeHolds = statement<
 >("place_holds", "SELECT place_holds($1, $2, $3, string_to_array($4, chr(10))) AS placement");
 
 const batcherOf = oncePer((db: Database) =>
-  createBatcher<HoldOrder, Placement>({ inFlight: 1, size: 100 }, async (orders) => {
+  createBatcher<HoldOrder, Placement>({ inFlight: 2, size: 100 }, async (orders) => {
     const sales: string[] = [];
     const lean = orders.map((order) => ({
       ...order,
